@@ -1,11 +1,11 @@
-import { vars } from 'nativewind';
+import {vars} from 'nativewind';
 import {
   createContext,
   useContext,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useColorScheme, View } from 'react-native';
+import {useColorScheme, View} from 'react-native';
 
 import {
   THEME_COLORS,
