@@ -1,4 +1,4 @@
-const { THEME_COLORS } = require('./src/constants/colors');
+const {THEME_COLORS} = require('./src/constants/colors');
 
 // ThemeProvider sets each variable to the active scheme's value.
 const colors = Object.fromEntries(
@@ -14,10 +14,10 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {
-    colors: { ...colors, transparent: 'transparent' },
+    colors: {...colors, transparent: 'transparent'},
     extend: {
-      borderRadius: { field: '18px', card: '24px', sheet: '32px' },
-      spacing: { gutter: '20px', control: '52px' },
+      borderRadius: {field: '18px', card: '24px', sheet: '32px'},
+      spacing: {gutter: '20px', control: '52px'},
     },
   },
 };

@@ -1,0 +1,56 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** When defined, the chip has the checkbox role instead of the button role. */
+  isSelected?: boolean;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Shows only `icon`; `label` remains the accessibility label. */
+  isLabelHidden?: boolean;
+  isDisabled?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  leading,
+  isLabelHidden = false,
+  isDisabled = false,
+}: ChipProps): ReactElement {
+  const color = isSelected ? 'on-inverse' : 'text';
+
+  return (
+    <Pressable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`min-h-11 max-w-full justify-center active:opacity-70 ${
+        isDisabled ? 'opacity-40' : ''
+      }`}>
+      <View
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border py-1 ${
+          isLabelHidden ? '' : 'px-3.5'
+        } ${
+          isSelected ? 'border-inverse bg-inverse' : 'border-border bg-surface'
+        }`}>
+        {leading}
+        {icon && <Icon name={icon} size={18} color={color} />}
+        {!isLabelHidden && (
+          <Text variant="label" color={color} className="shrink">
+            {label}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}

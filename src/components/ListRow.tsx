@@ -1,0 +1,81 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+
+import {Icon, type IconName} from './Icon';
+import {IconCircle} from './IconCircle';
+import {Text} from './Text';
+import type {Tone} from './theme/tones';
+
+export interface ListRowProps {
+  title: string;
+  description?: string;
+  /** The current setting, shown before the chevron. */
+  value?: string;
+  icon?: IconName;
+  /** Colours `icon`; `danger` also colours `title`. */
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+}
+
+const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-3';
+
+export function ListRow({
+  title,
+  description,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  isDisabled = false,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      {icon && <IconCircle icon={icon} tone={tone} size={40} />}
+      <View className="flex-1 gap-0.5">
+        <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {description !== undefined && (
+          <Text variant="caption" color="text-muted">
+            {description}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text
+          variant="label"
+          weight="regular"
+          color="text-muted"
+          className="max-w-[45%] text-right">
+          {value}
+        </Text>
+      )}
+      {trailing === undefined && onPress ? (
+        <Icon name="forward" size={16} color="text-muted" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+
+  return onPress ? (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`${ROW_CLASS_NAME} active:opacity-70 ${
+        isDisabled ? 'opacity-40' : ''
+      }`}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={ROW_CLASS_NAME}>{content}</View>
+  );
+}

@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+
+import {ErrorState} from './ErrorState';
+import {useIsOnline} from './useIsOnline';
+
+/** The subset of a TanStack Query result that describes a first load. */
+export interface LoadState {
+  isError: boolean;
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+interface LoadFallbackProps {
+  query: LoadState;
+  skeleton: ReactElement;
+  isCompact?: boolean;
+}
+
+/** Stands in for content that has no data yet: the skeleton, or the error or offline state. */
+export function LoadFallback({
+  query,
+  skeleton,
+  isCompact,
+}: LoadFallbackProps): ReactElement {
+  const isOnline = useIsOnline();
+
+  if (isOnline && !query.isError) {
+    return skeleton;
+  }
+
+  return (
+    <ErrorState
+      onRetry={() => query.refetch()}
+      isRetrying={query.isFetching}
+      isCompact={isCompact}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+import {useThemeColors} from './theme/ThemeProvider';
+import {TONES, type Tone} from './theme/tones';
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  /** `danger` is announced as an alert. */
+  tone?: Tone;
+  icon?: IconName;
+  children?: ReactNode;
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon = tone === 'danger' ? 'warning' : 'info',
+  children,
+}: NoticeProps): ReactElement {
+  const colors = useThemeColors();
+  const {background, foreground} = TONES[tone];
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      className="flex-row items-center gap-3 rounded-field px-4 py-3.5"
+      style={{backgroundColor: colors[background]}}>
+      <Icon name={icon} size={title ? 26 : 20} color={foreground} />
+      <View className="flex-1 gap-0.5">
+        {title !== undefined && (
+          <Text weight="bold" color={foreground}>
+            {title}
+          </Text>
+        )}
+        <Text variant="label" weight="regular" color={foreground}>
+          {message}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}

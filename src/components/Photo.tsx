@@ -1,0 +1,53 @@
+import {Image, type ImageContentFit} from 'expo-image';
+import {useContext, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View, type ViewProps} from 'react-native';
+
+import {PhotoBaseUrlContext} from './PhotoBaseUrlContext';
+
+interface PhotoProps extends Pick<ViewProps, 'className' | 'style'> {
+  /** A server path such as `/photos/<key>`, or a complete URI. */
+  url: string | null | undefined;
+  /** The accessibility label; a photo without one is decorative. */
+  label?: string;
+  contentFit?: ImageContentFit;
+  /** Shown when `url` is null or fails to load. */
+  fallback?: ReactNode;
+}
+
+export function Photo({
+  url,
+  label,
+  contentFit = 'cover',
+  fallback,
+  className = '',
+  style,
+}: PhotoProps): ReactElement {
+  const baseUrl = useContext(PhotoBaseUrlContext);
+  const [failedUrl, setFailedUrl] = useState<string>();
+
+  return (
+    <View
+      accessible={label !== undefined}
+      role={label === undefined ? undefined : 'img'}
+      aria-label={label}
+      aria-hidden={label === undefined}
+      className={`overflow-hidden ${
+        contentFit === 'cover' ? 'bg-surface-muted' : ''
+      } ${className}`}
+      style={style}>
+      {url && url !== failedUrl ? (
+        <Image
+          source={{uri: url.startsWith('/') ? baseUrl + url : url}}
+          recyclingKey={url}
+          contentFit={contentFit}
+          accessibilityLabel=""
+          transition={150}
+          onError={() => setFailedUrl(url)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        fallback
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {Pressable, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+
+import {IconCircle} from './IconCircle';
+import type {ToastOptions} from './showToast';
+import {Text} from './Text';
+import {FLOATING_SHADOW} from './theme/shadows';
+
+const APPEARANCES = {
+  success: {icon: 'check', tone: 'accent'},
+  error: {icon: 'warning', tone: 'danger'},
+  info: {icon: 'info', tone: 'secondary'},
+} as const;
+
+function renderToast({
+  props,
+  hide,
+  isVisible,
+}: ToastConfigParams<ToastOptions>): ReactElement | null {
+  if (!isVisible) {
+    return null;
+  }
+  const {icon, tone} = APPEARANCES[props.type];
+
+  return (
+    <View className="w-full px-4">
+      <Pressable
+        role="button"
+        testID="toast"
+        onPress={() => {
+          hide();
+          props.onPress?.();
+        }}
+        className="flex-row items-center gap-3 rounded-card bg-inverse py-2.5 pl-2.5 pr-4 active:opacity-90"
+        style={FLOATING_SHADOW}>
+        <IconCircle icon={props.icon ?? icon} tone={tone} size={36} />
+        <View className="flex-1">
+          {props.title !== undefined && (
+            <Text weight="bold" color="on-inverse" numberOfLines={1}>
+              {props.title}
+            </Text>
+          )}
+          <Text
+            variant="label"
+            weight={props.title ? 'regular' : 'semibold'}
+            color="on-inverse"
+            numberOfLines={props.title ? 2 : undefined}>
+            {props.message}
+          </Text>
+        </View>
+      </Pressable>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {message: renderToast};
+
+export function ToastHost(): ReactElement {
+  const {top} = useSafeAreaInsets();
+
+  return (
+    <Toast config={TOAST_CONFIG} topOffset={top + 8} visibilityTime={3500} />
+  );
+}
