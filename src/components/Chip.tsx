@@ -7,8 +7,9 @@ import {Text} from './Text';
 interface ChipProps {
   label: string;
   onPress: () => void;
-  /** When defined, the chip has the checkbox role instead of the button role. */
   isSelected?: boolean;
+  /** Defaults to `checkbox` when `isSelected` is defined, else to `button`. */
+  role?: 'button' | 'checkbox' | 'radio';
   icon?: IconName;
   leading?: ReactNode;
   /** Shows only `icon`; `label` remains the accessibility label. */
@@ -20,6 +21,7 @@ export function Chip({
   label,
   onPress,
   isSelected,
+  role = isSelected === undefined ? 'button' : 'checkbox',
   icon,
   leading,
   isLabelHidden = false,
@@ -29,7 +31,7 @@ export function Chip({
 
   return (
     <Pressable
-      role={isSelected === undefined ? 'button' : 'checkbox'}
+      role={role}
       aria-checked={isSelected}
       aria-label={label}
       disabled={isDisabled}

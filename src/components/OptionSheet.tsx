@@ -1,6 +1,7 @@
 import {Fragment, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {Chip} from './Chip';
 import {OptionRow} from './OptionRow';
 import {Sheet, type SheetProps} from './Sheet';
 import {Text} from './Text';
@@ -21,6 +22,9 @@ interface OptionSheetProps<Value>
   onChange: (value: Value) => void;
 }
 
+/** A longer list wraps as chips, which fit about four times as many options on screen. */
+const MAX_ROW_COUNT = 14;
+
 export function OptionSheet<Value extends string | number>({
   options,
   value,
@@ -32,25 +36,40 @@ export function OptionSheet<Value extends string | number>({
     sheetProps.onClose();
   }
 
+  const isChipLayout = options.length > MAX_ROW_COUNT;
+
   return (
     <Sheet {...sheetProps}>
-      <View role="radiogroup" aria-label={sheetProps.title}>
-        {options.map((option, index) => (
-          <Fragment key={option.value}>
-            {option.group !== options[index - 1]?.group && (
-              <Text variant="label" color="accent-text" className="pb-1 pt-4">
-                {option.group}
-              </Text>
-            )}
-            <OptionRow
-              label={option.label}
-              description={option.description}
-              leading={option.leading}
-              isSelected={option.value === value}
-              onPress={() => selectValue(option.value)}
-            />
-          </Fragment>
-        ))}
+      <View
+        role="radiogroup"
+        aria-label={sheetProps.title}
+        className={isChipLayout ? 'flex-row flex-wrap gap-x-2' : ''}>
+        {options.map((option, index) => {
+          const optionProps = {
+            label: option.label,
+            leading: option.leading,
+            isSelected: option.value === value,
+            onPress: (): void => selectValue(option.value),
+          };
+
+          return (
+            <Fragment key={option.value}>
+              {option.group !== options[index - 1]?.group && (
+                <Text
+                  variant="label"
+                  color="text-muted"
+                  className="w-full pb-1 pt-3">
+                  {option.group}
+                </Text>
+              )}
+              {isChipLayout ? (
+                <Chip role="radio" {...optionProps} />
+              ) : (
+                <OptionRow description={option.description} {...optionProps} />
+              )}
+            </Fragment>
+          );
+        })}
       </View>
     </Sheet>
   );

@@ -75,7 +75,7 @@ function Tab({
         )}
         <View
           className={`absolute ${
-            isSelected ? '-right-0.5 -top-1' : 'right-1 top-0.5'
+            isSelected ? '-right-0.5 -top-1' : 'left-1/2 top-0.5 ml-0.5'
           }`}>
           <CountBadge count={badgeCount} />
         </View>

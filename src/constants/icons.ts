@@ -3,6 +3,7 @@ import Add from 'iconsax-react-native/dist/cjs/Add';
 import ArrowDown2 from 'iconsax-react-native/dist/cjs/ArrowDown2';
 import ArrowLeft2 from 'iconsax-react-native/dist/cjs/ArrowLeft2';
 import ArrowRight2 from 'iconsax-react-native/dist/cjs/ArrowRight2';
+import ArrowRotateLeft from 'iconsax-react-native/dist/cjs/ArrowRotateLeft';
 import ArrowUp2 from 'iconsax-react-native/dist/cjs/ArrowUp2';
 import Cake from 'iconsax-react-native/dist/cjs/Cake';
 import Calendar from 'iconsax-react-native/dist/cjs/Calendar';
@@ -31,9 +32,10 @@ import Key from 'iconsax-react-native/dist/cjs/Key';
 import Location from 'iconsax-react-native/dist/cjs/Location';
 import Lock from 'iconsax-react-native/dist/cjs/Lock';
 import Logout from 'iconsax-react-native/dist/cjs/Logout';
+import MagicStar from 'iconsax-react-native/dist/cjs/MagicStar';
 import Message from 'iconsax-react-native/dist/cjs/Message';
 import MessageQuestion from 'iconsax-react-native/dist/cjs/MessageQuestion';
-import Messages2 from 'iconsax-react-native/dist/cjs/Messages2';
+import Messages3 from 'iconsax-react-native/dist/cjs/Messages3';
 import Minus from 'iconsax-react-native/dist/cjs/Minus';
 import Moon from 'iconsax-react-native/dist/cjs/Moon';
 import More from 'iconsax-react-native/dist/cjs/More';
@@ -41,14 +43,12 @@ import Note1 from 'iconsax-react-native/dist/cjs/Note1';
 import Notification from 'iconsax-react-native/dist/cjs/Notification';
 import Profile2User from 'iconsax-react-native/dist/cjs/Profile2User';
 import Refresh from 'iconsax-react-native/dist/cjs/Refresh';
-import RotateLeft from 'iconsax-react-native/dist/cjs/RotateLeft';
 import SearchNormal1 from 'iconsax-react-native/dist/cjs/SearchNormal1';
 import Send2 from 'iconsax-react-native/dist/cjs/Send2';
 import Setting2 from 'iconsax-react-native/dist/cjs/Setting2';
 import Setting4 from 'iconsax-react-native/dist/cjs/Setting4';
 import ShieldTick from 'iconsax-react-native/dist/cjs/ShieldTick';
 import Sms from 'iconsax-react-native/dist/cjs/Sms';
-import Star1 from 'iconsax-react-native/dist/cjs/Star1';
 import Sun1 from 'iconsax-react-native/dist/cjs/Sun1';
 import TickCircle from 'iconsax-react-native/dist/cjs/TickCircle';
 import Ticket from 'iconsax-react-native/dist/cjs/Ticket';
@@ -107,15 +107,15 @@ export const ICONS = {
   offline: CloudCross,
   people: Profile2User,
   refresh: Refresh,
-  retry: RotateLeft,
+  retry: ArrowRotateLeft,
   search: SearchNormal1,
   send: Send2,
   settings: Setting2,
   shield: ShieldTick,
-  star: Star1,
+  star: MagicStar,
   sun: Sun1,
   ticket: Ticket,
-  timeline: Messages2,
+  timeline: Messages3,
   trash: Trash,
   up: ArrowUp2,
   user: User,

@@ -1,0 +1,99 @@
+import type {TFunction} from 'i18next';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+import {formatShortDate, type IsoDate} from '../utils/dates';
+import {Card} from './Card';
+import {ClubBadge} from './ClubBadge';
+import {LastSeen} from './LastSeen';
+import {Tag} from './Tag';
+import {Text} from './Text';
+import {UserPhoto} from './UserPhoto';
+import {useUserLabels, type DisplayUser} from './useUserLabels';
+
+export interface CardUser extends DisplayUser {
+  shared_game?: {date: IsoDate} | null;
+  has_same_favourite_player?: boolean;
+}
+
+interface UserCardProps {
+  user: CardUser;
+  onPress: () => void;
+  /** Replaces the tag that names what the viewer and `user` have in common. */
+  tagLabel?: string;
+  /** A control below the profile. */
+  action?: ReactNode;
+}
+
+function getCommonalityLabel(user: CardUser, t: TFunction): string | undefined {
+  if (user.shared_game) {
+    return t('components.sameGame', {
+      date: formatShortDate(user.shared_game.date),
+    });
+  }
+  return user.has_same_favourite_player
+    ? t('components.samePlayer')
+    : undefined;
+}
+
+export function UserCard({
+  user,
+  onPress,
+  tagLabel,
+  action,
+}: UserCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {age, club, fanLevel, lastSeen, prefecture, joinLabels} =
+    useUserLabels(user);
+  const tag = tagLabel ?? getCommonalityLabel(user, t);
+
+  return (
+    <Card className="grow p-1.5">
+      <Pressable
+        role="button"
+        aria-label={joinLabels(
+          user.nickname,
+          age,
+          club,
+          prefecture,
+          fanLevel,
+          lastSeen,
+          tag,
+        )}
+        testID="user-card"
+        onPress={() => onPress()}
+        className="grow active:opacity-70">
+        <View>
+          <UserPhoto
+            user={user}
+            className="aspect-square w-full rounded-field"
+          />
+          {tag !== undefined && (
+            <View className="absolute inset-x-2 top-2">
+              <Tag tone="overlay" label={tag} />
+            </View>
+          )}
+          <View className="absolute bottom-1.5 left-2">
+            <ClubBadge clubId={user.club_id} size={32} />
+          </View>
+        </View>
+        <View className="gap-1 px-2 pb-2 pt-2">
+          <View className="flex-row items-baseline gap-1.5">
+            <Text weight="bold" numberOfLines={1} className="shrink">
+              {user.nickname}
+            </Text>
+            <Text variant="caption" color="text-muted" className="shrink-0">
+              {age}
+            </Text>
+          </View>
+          <Text variant="caption" color="text-muted">
+            {joinLabels(prefecture, fanLevel)}
+          </Text>
+          <LastSeen band={user.last_seen} />
+        </View>
+      </Pressable>
+      {action}
+    </Card>
+  );
+}

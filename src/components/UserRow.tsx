@@ -1,0 +1,50 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+
+import {Avatar} from './Avatar';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {useUserLabels, type DisplayUser} from './useUserLabels';
+
+interface UserRowProps {
+  user: DisplayUser;
+  onPress?: () => void;
+  /** Rendered beside the pressable area, so it can be a control. */
+  trailing?: ReactNode;
+  /** Shown below the profile line. */
+  children?: ReactNode;
+}
+
+export function UserRow({
+  user,
+  onPress,
+  trailing,
+  children,
+}: UserRowProps): ReactElement {
+  const {age, gender, prefecture, fanLevel, joinLabels} = useUserLabels(user);
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <Pressable
+        role={onPress && 'button'}
+        disabled={!onPress}
+        onPress={() => onPress?.()}
+        className="flex-1 flex-row items-center gap-3 py-3 active:opacity-70">
+        <Avatar user={user} size={52} hasBadge />
+        <View className="flex-1 gap-1">
+          <Text weight="bold" numberOfLines={1}>
+            {user.nickname}
+          </Text>
+          <Text variant="caption" color="text-muted">
+            {joinLabels(age, gender, prefecture, fanLevel)}
+          </Text>
+          {children}
+        </View>
+        {onPress && !trailing && (
+          <Icon name="forward" size={16} color="text-muted" />
+        )}
+      </Pressable>
+      {trailing}
+    </View>
+  );
+}
