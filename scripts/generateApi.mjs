@@ -1,0 +1,17 @@
+import {writeFileSync} from 'node:fs';
+import {requireCargo} from './prerequisites.mjs';
+import {runCargo, runCommand, SERVER_DIRECTORY} from './runCommand.mjs';
+
+requireCargo();
+
+const {stdout} = runCargo(['run', '--locked', '--', 'print-openapi'], {
+  stdio: ['ignore', 'pipe', 'inherit'],
+  maxBuffer: Infinity,
+});
+writeFileSync(`${SERVER_DIRECTORY}/openapi.json`, stdout);
+runCommand('openapi-typescript', [
+  'server/openapi.json',
+  '-o',
+  'src/services/api/schema.d.ts',
+  '--default-non-nullable=false',
+]);

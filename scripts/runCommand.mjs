@@ -1,0 +1,27 @@
+import {spawnSync} from 'node:child_process';
+import {fileURLToPath} from 'node:url';
+import {exitWithMessage} from './prerequisites.mjs';
+
+export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+export const SERVER_DIRECTORY = `${ROOT_DIRECTORY}server`;
+
+/** Runs a command to completion and exits with its status if it fails. */
+export function runCommand(command, args, {env, ...options} = {}) {
+  const result = spawnSync(command, args, {
+    cwd: ROOT_DIRECTORY,
+    stdio: 'inherit',
+    env: {...process.env, ...env},
+    ...options,
+  });
+  if (result.error) {
+    exitWithMessage(`Could not run ${command}: ${result.error.message}`);
+  }
+  if (result.status !== 0) {
+    process.exit(result.status ?? 1);
+  }
+  return result;
+}
+
+export function runCargo(args, options = {}) {
+  return runCommand('cargo', args, {cwd: SERVER_DIRECTORY, ...options});
+}
