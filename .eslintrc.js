@@ -69,8 +69,20 @@ module.exports = {
       },
     },
     {
+      files: ['App.tsx', 'src/**'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          'document',
+          'localStorage',
+          'location',
+          'window',
+        ],
+      },
+    },
+    {
       files: ['*.mjs'],
-      parserOptions: {sourceType: 'module'},
+      parserOptions: {ecmaVersion: 2022, sourceType: 'module'},
     },
     {
       files: ['scripts/**', 'e2e/**', '*.config.js', '*.mjs'],

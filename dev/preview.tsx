@@ -1,16 +1,31 @@
-import '../global.css';
-import '../src/i18n';
+/// <reference lib="dom" />
+/// <reference lib="dom.iterable" />
+import './browser/preview.css';
 import {registerRootComponent} from 'expo';
 import type {ReactElement} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {App} from '../App';
+import {navigationRef} from '../src/navigation/navigationRef';
+import {usePreferencesStore} from '../src/store/preferences';
+import {getDevApiUrl} from './apiUrl';
+import {BillingPanel} from './billing';
+import {browserServices} from './browser/browserServices';
+import {registerFonts} from './browser/registerFonts';
+import {PREVIEW_STORAGE_KEYS} from './browser/storageKeys';
 
-function Preview(): ReactElement {
+const apiUrl =
+  localStorage.getItem(PREVIEW_STORAGE_KEYS.apiUrl) ??
+  getDevApiUrl(location.href);
+
+function PreviewApp(): ReactElement {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider />
-    </GestureHandlerRootView>
+    <App apiUrl={apiUrl} services={browserServices}>
+      <BillingPanel />
+    </App>
   );
 }
 
-registerRootComponent(Preview);
+// End-to-end tests open screens and switch the language through these.
+Object.assign(window, {navigationRef, preferencesStore: usePreferencesStore});
+
+registerFonts();
+registerRootComponent(PreviewApp);

@@ -1,0 +1,4 @@
+export * from './createMe';
+export * from './createServices';
+export * from './mockApi';
+export * from './render';

@@ -1,0 +1,16 @@
+body {
+  background: #8d9099;
+}
+
+/* The width of a large phone. */
+#root {
+  max-width: 440px;
+  margin: 0 auto;
+  overflow: clip;
+}
+
+/* Fields draw their own focus border. */
+input,
+textarea {
+  outline: none;
+}

@@ -1,0 +1,7 @@
+/** The `localStorage` keys through which a test configures the preview. */
+export const PREVIEW_STORAGE_KEYS = {
+  apiUrl: 'preview-api-url',
+  token: 'preview-token',
+  /** The value `denied` makes the photo library refuse access. */
+  photoPermission: 'preview-photo-permission',
+} as const;

@@ -1,0 +1,51 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import type {CursorPage} from '../services/api/types';
+
+type Cursor = string | undefined;
+
+/** The cached form of a paged list, for `setQueryData`. */
+export type CursorPages<Item> = InfiniteData<CursorPage<Item>, Cursor>;
+
+interface CursorQueryOptions<Item>
+  extends Omit<
+    UseInfiniteQueryOptions<CursorPage<Item>, Error, Item[], QueryKey, Cursor>,
+    'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'select'
+  > {
+  fetchPage: (cursor: Cursor, signal: AbortSignal) => Promise<CursorPage<Item>>;
+  getItemId: (item: Item) => string | number;
+}
+
+/** An item whose sort key changed between two requests can be on two pages; the first stays. */
+function flattenPages<Item>(
+  pages: CursorPage<Item>[],
+  getItemId: (item: Item) => string | number,
+): Item[] {
+  const itemsById = new Map<string | number, Item>();
+  for (const item of pages.flatMap(page => page.items)) {
+    if (!itemsById.has(getItemId(item))) {
+      itemsById.set(getItemId(item), item);
+    }
+  }
+  return [...itemsById.values()];
+}
+
+/** Loads a `{items, next_cursor}` list. `data` is the items of all loaded pages. */
+export function useCursorQuery<Item>({
+  fetchPage,
+  getItemId,
+  ...options
+}: CursorQueryOptions<Item>): UseInfiniteQueryResult<Item[]> {
+  return useInfiniteQuery({
+    ...options,
+    queryFn: ({pageParam, signal}) => fetchPage(pageParam, signal),
+    initialPageParam: undefined as Cursor,
+    getNextPageParam: lastPage => lastPage.next_cursor ?? undefined,
+    select: ({pages}) => flattenPages(pages, getItemId),
+  });
+}

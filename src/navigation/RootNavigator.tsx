@@ -1,0 +1,87 @@
+import type {ReactElement} from 'react';
+import {useMe} from '../hooks/session/useMe';
+import {SessionLoadingScreen} from '../screens/shared/SessionLoadingScreen';
+import type {Me} from '../services/api/types';
+import {useSessionStore} from '../store/session';
+import {LiveConnection} from './LiveConnection';
+import {accountScreens, profileSetupScreen} from './routes/account';
+import {authScreens} from './routes/auth';
+import {chatScreens} from './routes/chat';
+import {discoveryScreens} from './routes/discovery';
+import {gamesScreens} from './routes/games';
+import {likesScreens} from './routes/likes';
+import {membershipScreens} from './routes/membership';
+import {recruitmentsScreens} from './routes/recruitments';
+import {
+  deleteAccountScreen,
+  safetyScreens,
+  suspendedScreen,
+} from './routes/safety';
+import {timelineScreens} from './routes/timeline';
+import {walletScreens} from './routes/wallet';
+import {Stack} from './Stack';
+import {TabNavigator} from './TabNavigator';
+
+const SCREENS_BY_AREA = {
+  auth: authScreens,
+  profileSetup: (
+    <>
+      {profileSetupScreen}
+      {deleteAccountScreen}
+    </>
+  ),
+  suspended: (
+    <>
+      {suspendedScreen}
+      {deleteAccountScreen}
+    </>
+  ),
+  signedIn: (
+    <>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {accountScreens}
+      {chatScreens}
+      {discoveryScreens}
+      {gamesScreens}
+      {likesScreens}
+      {membershipScreens}
+      {recruitmentsScreens}
+      {safetyScreens}
+      {timelineScreens}
+      {walletScreens}
+      {deleteAccountScreen}
+    </>
+  ),
+};
+
+type Area = keyof typeof SCREENS_BY_AREA;
+
+/** Returns null until the user is known. */
+function getUserArea(me: Me | undefined): Area | null {
+  if (me === undefined) {
+    return null;
+  }
+  if (me.status === 'suspended') {
+    return 'suspended';
+  }
+  return me.profile ? 'signedIn' : 'profileSetup';
+}
+
+export function RootNavigator(): ReactElement {
+  const isSignedIn = useSessionStore(state => state.session !== null);
+  const {data: me} = useMe();
+  const area = isSignedIn ? getUserArea(me) : 'auth';
+
+  if (area === null) {
+    return <SessionLoadingScreen />;
+  }
+  return (
+    <>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {/* The key removes a route that two areas share when the area changes. */}
+        <Stack.Group navigationKey={area}>{SCREENS_BY_AREA[area]}</Stack.Group>
+      </Stack.Navigator>
+      {area === 'signedIn' && <LiveConnection />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import {createContext, useContext, type ComponentType} from 'react';
+import type {IsoDate} from '../utils/dates';
+import type {BillingService} from './billing/BillingService';
+import type {PushService} from './push';
+
+export interface TokenStorage {
+  readToken(): Promise<string | null>;
+  writeToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface DeviceSettings {
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+}
+
+export type PhotoSelection =
+  | {outcome: 'selected'; uri: string}
+  | {outcome: 'cancelled' | 'denied' | 'failed'};
+
+export interface PhotoLibrary {
+  pickPhoto(): Promise<PhotoSelection>;
+}
+
+export interface DatePickerProps {
+  isOpen: boolean;
+  title: string;
+  value: IsoDate;
+  minimumDate?: IsoDate;
+  maximumDate?: IsoDate;
+  onSelect: (date: IsoDate) => void;
+  /** Called after a selection and after a dismissal. */
+  onClose: () => void;
+}
+
+/** The implementations that an entry point hands to `<App>`. */
+export interface AppServices {
+  /** Null in a build without a store adapter. */
+  billing: BillingService | null;
+  push: PushService;
+  tokenStorage: TokenStorage;
+  deviceSettings: DeviceSettings;
+  photoLibrary: PhotoLibrary;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (services === null) {
+    throw new Error('useServices requires a ServicesContext provider');
+  }
+  return services;
+}

@@ -1,0 +1,15 @@
+import {Linking} from 'react-native';
+import type {AppServices} from '../appServices';
+import {unavailablePushService} from '../push';
+import {secureTokenStorage} from './secureTokenStorage';
+import {SystemDatePicker} from './SystemDatePicker';
+import {systemPhotoLibrary} from './systemPhotoLibrary';
+
+export const nativeServices: AppServices = {
+  billing: null,
+  push: unavailablePushService,
+  tokenStorage: secureTokenStorage,
+  deviceSettings: {openSettings: () => Linking.openSettings()},
+  photoLibrary: systemPhotoLibrary,
+  DatePicker: SystemDatePicker,
+};
