@@ -1,0 +1,21 @@
+//! HTTP and WebSocket tests on PostgreSQL. One binary, so that the server links once.
+
+mod account;
+mod auth;
+mod blocks;
+mod chat;
+mod discovery;
+mod fixtures;
+mod ledger;
+mod legal;
+mod likes;
+mod membership;
+mod notifications;
+mod photos;
+mod profiles;
+mod recruitments;
+mod reports;
+mod schedule;
+mod staff;
+mod support;
+mod timeline;

@@ -1,0 +1,6 @@
+use axum::Router;
+use tonaseki::state::AppState;
+
+pub fn build_router() -> Router<AppState> {
+    Router::new()
+}

@@ -1,0 +1,6 @@
+use super::SeedUsers;
+use crate::DevState;
+
+pub async fn seed_chats(_dev: &DevState, _users: &SeedUsers) -> anyhow::Result<()> {
+    Ok(())
+}

@@ -1,0 +1,10 @@
+//! The user's own profile, and the summary that other users see.
+
+mod editing;
+mod me;
+mod routes;
+mod summary;
+
+pub use editing::{ProfileFields, delete_user_data, record_login, save_profile};
+pub use routes::build_router;
+pub use summary::{FanLevel, Gender, LastSeen, UserSummary, get_visible_user};

@@ -1,0 +1,34 @@
+//! A running server with stand-ins, and a client for it.
+
+mod client;
+mod server;
+pub mod socket;
+
+use std::time::Duration;
+
+use chrono::{DateTime, Utc};
+
+pub use client::{ApiClient, ApiResponse};
+pub use server::{TestServer, TestUser};
+
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(30);
+const POLL_INTERVAL: Duration = Duration::from_millis(25);
+
+/// Polls `find_value` until it returns `Some`.
+pub async fn wait_until<T>(description: &str, find_value: impl AsyncFn() -> Option<T>) -> T {
+    let poll = async {
+        loop {
+            match find_value().await {
+                Some(value) => return value,
+                None => tokio::time::sleep(POLL_INTERVAL).await,
+            }
+        }
+    };
+    tokio::time::timeout(WAIT_TIMEOUT, poll)
+        .await
+        .unwrap_or_else(|_| panic!("timed out waiting for {description}"))
+}
+
+pub fn parse_time(rfc3339: &str) -> DateTime<Utc> {
+    rfc3339.parse().unwrap()
+}
