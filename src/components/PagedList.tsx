@@ -122,12 +122,12 @@ export function PagedList<Item>({
   const {t} = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
   const bottomInset = useBottomInset();
-  const refreshControl = usePullToRefresh(onRefresh ?? (() => query.refetch()));
+  const refreshControl = usePullToRefresh(onRefresh ?? query.refetch);
   const hasLoaded = !query.isPending && !query.isLoadingError;
 
   useScrollToTop(listRef);
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => listRef.current?.scrollToTop({animated: true}),
+    scrollToTop: (): void => listRef.current?.scrollToTop({animated: true}),
   }));
 
   function loadNextPage(): void {

@@ -85,7 +85,7 @@ function SheetPanel({
         return true;
       },
     );
-    return () => subscription.remove();
+    return (): void => subscription.remove();
   }, [isDismissible, onClose]);
 
   const renderBackdrop = useCallback(
