@@ -14,3 +14,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
