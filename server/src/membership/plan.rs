@@ -1,10 +1,10 @@
 //! The four plans and their grant dates.
 
-use chrono::{DateTime, FixedOffset, Months, Utc};
+use chrono::{DateTime, Months, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-const JST: FixedOffset = FixedOffset::east_opt(9 * 3600).expect("UTC+9 is a valid offset");
+use crate::infrastructure::clock::JST;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -19,7 +19,7 @@ pub enum MembershipPlan {
 impl MembershipPlan {
     pub const ALL: [Self; 4] = [Self::M1, Self::M3, Self::M6, Self::M12];
 
-    pub fn month_count(self) -> u32 {
+    pub fn get_month_count(self) -> u32 {
         match self {
             Self::M1 => 1,
             Self::M3 => 3,

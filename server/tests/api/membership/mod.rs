@@ -1,1 +1,5 @@
-
+mod entitlement;
+mod grants;
+mod notifications;
+mod purchases;
+pub mod support;

@@ -1,5 +1,7 @@
 //! A store whose tokens are unsigned JSON. It keeps no state, so tokens survive a restart.
 
+pub mod simulation;
+
 use serde::{Serialize, de::DeserializeOwned};
 use tonaseki::membership::{
     PurchaseVerifier, StoreNotification, StoreTransaction, VerificationError,
