@@ -1,9 +1,9 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Public pages: terms, privacy, safety advice, contact and account deletion.
 
-use crate::state::AppState;
+mod documents;
+mod routes;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use routes::build_router;
 
+/// Recorded for each user at sign-up. Change it whenever the terms change.
 pub const TERMS_VERSION: &str = "2027-01-10";
