@@ -1,11 +1,25 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Companion recruitments and their applications.
+//!
+//! Lock order: users, then fixtures, then recruitments. A recruitment's row lock also guards its
+//! applications and its `accepted_count`.
 
-use crate::state::AppState;
+mod applicants;
+mod applications;
+mod lists;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+mod maintenance;
+mod members;
+mod posting;
+mod recruitment;
+mod routes;
 
-pub async fn run_scheduled_job(_state: &AppState) -> crate::error::ApiResult<()> {
-    Ok(())
-}
+pub use applications::create_application;
+pub use maintenance::{
+    close_for_postponement, delete_user_data, end_applications_between, list_fixture_user_ids,
+    reopen_after_postponement, run_scheduled_job, set_recruitment_hidden, update_fixture_venue,
+};
+pub use posting::{RecruitmentRequest, create_recruitment};
+pub use recruitment::{
+    Application, ApplicationState, Recruitment, RecruitmentCondition, RecruitmentState,
+};
+pub use routes::build_router;

@@ -1,7 +1,12 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Attendance plans, and the fans who attend the same game.
 
-use crate::state::AppState;
+mod attendees;
+mod maintenance;
+mod plans;
+mod routes;
+mod visible_plans;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use maintenance::{delete_user_data, list_fixture_user_ids, update_fixture_venue};
+pub use plans::{Plan, PlanRequest, PlanVisibility, create_plan};
+pub use routes::build_router;
+pub use visible_plans::{VisiblePlan, find_shared_games, list_upcoming_plans};

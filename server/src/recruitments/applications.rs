@@ -1,0 +1,230 @@
+//! Applying, accepting, declining and withdrawing.
+
+use chrono::{DateTime, Utc};
+use sqlx::{PgConnection, PgPool};
+use uuid::Uuid;
+
+use super::{
+    lists::RecruitmentRole,
+    members::{publish_recruitments_changed, update_accepted_counts},
+    recruitment::{
+        Application, ApplicationState, RecruitmentCondition, build_women_only_error,
+        get_recruitment,
+    },
+};
+use crate::{
+    error::{ApiError, ApiResult, ErrorCode},
+    ledger::lock_users,
+    notifications::{Notification, NotificationType, notify_users},
+};
+
+struct LockedApplication {
+    recruitment_id: Uuid,
+    applicant_id: Uuid,
+    application: Application,
+}
+
+/// An applicant who withdrew can apply again; one who was declined cannot.
+pub async fn create_application(
+    pool: &PgPool,
+    applicant_id: Uuid,
+    recruitment_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<Application> {
+    let mut transaction = pool.begin().await?;
+    let owner_id = sqlx::query_scalar!(
+        "SELECT owner_id FROM recruitments WHERE id = $1",
+        recruitment_id
+    )
+    .fetch_optional(&mut *transaction)
+    .await?
+    .ok_or_else(|| ApiError::not_found("recruitment"))?;
+    if owner_id == applicant_id {
+        return Err(ApiError::new(
+            ErrorCode::OwnRecruitment,
+            "the applicant owns the recruitment",
+        ));
+    }
+    lock_recruitment(&mut transaction, recruitment_id, [owner_id, applicant_id]).await?;
+    let recruitment = get_recruitment(&mut transaction, applicant_id, recruitment_id, now).await?;
+    if recruitment
+        .my_application
+        .is_some_and(|own| own.state != ApplicationState::Withdrawn)
+    {
+        return Err(ApiError::new(
+            ErrorCode::AlreadyApplied,
+            "an application already exists",
+        ));
+    }
+    recruitment.state.check_open()?;
+
+    let id = sqlx::query_scalar!(
+        "INSERT INTO applications (id, recruitment_id, applicant_id, created_at) VALUES ($1, $2, $3, $4)
+         ON CONFLICT (recruitment_id, applicant_id) DO UPDATE SET state = 'pending', created_at = $4
+         RETURNING id",
+        Uuid::now_v7(),
+        recruitment_id,
+        applicant_id,
+        now,
+    )
+    .fetch_one(&mut *transaction)
+    .await?;
+    let notification = Notification {
+        notification_type: NotificationType::Application,
+        actor_id: Some(applicant_id),
+        target_id: recruitment_id.to_string(),
+    };
+    notify_users(&mut transaction, &[owner_id], notification).await?;
+    publish_recruitments_changed(&mut transaction, &[recruitment_id]).await?;
+    transaction.commit().await?;
+    Ok(Application {
+        id,
+        state: ApplicationState::Pending,
+        conversation_id: None,
+    })
+}
+
+pub async fn decline_application(
+    pool: &PgPool,
+    owner_id: Uuid,
+    application_id: Uuid,
+) -> ApiResult<Application> {
+    let mut transaction = pool.begin().await?;
+    let locked = lock_application(
+        &mut transaction,
+        owner_id,
+        RecruitmentRole::Owner,
+        application_id,
+    )
+    .await?;
+    if locked.application.state == ApplicationState::Declined {
+        return Ok(locked.application);
+    }
+    locked.check_pending()?;
+    let application = locked
+        .set_state(&mut transaction, ApplicationState::Declined, None)
+        .await?;
+    transaction.commit().await?;
+    Ok(application)
+}
+
+/// Withdrawing an accepted application reopens a full recruitment. The conversation stays.
+pub async fn withdraw_application(
+    pool: &PgPool,
+    applicant_id: Uuid,
+    application_id: Uuid,
+) -> ApiResult<Application> {
+    let mut transaction = pool.begin().await?;
+    let locked = lock_application(
+        &mut transaction,
+        applicant_id,
+        RecruitmentRole::Applicant,
+        application_id,
+    )
+    .await?;
+    match locked.application.state {
+        ApplicationState::Withdrawn => return Ok(locked.application),
+        ApplicationState::Accepted => {}
+        ApplicationState::Pending | ApplicationState::Declined => locked.check_pending()?,
+    }
+    let application = locked
+        .set_state(&mut transaction, ApplicationState::Withdrawn, None)
+        .await?;
+    transaction.commit().await?;
+    Ok(application)
+}
+
+/// Locking the users too orders this transaction against a block or an account deletion.
+async fn lock_recruitment(
+    connection: &mut PgConnection,
+    recruitment_id: Uuid,
+    user_ids: [Uuid; 2],
+) -> ApiResult<()> {
+    lock_users(connection, &user_ids).await?;
+    sqlx::query!(
+        "SELECT FROM recruitments WHERE id = $1 FOR NO KEY UPDATE",
+        recruitment_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
+/// Fails with `not_found` unless the viewer has `role` in the application and may see the applicant.
+async fn lock_application(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    role: RecruitmentRole,
+    application_id: Uuid,
+) -> ApiResult<LockedApplication> {
+    let parties = sqlx::query!(
+        "SELECT recruitment_id, owner_id, applicant_id
+         FROM applications JOIN recruitments ON recruitments.id = recruitment_id
+         WHERE applications.id = $1 AND $2 = CASE WHEN $3 THEN owner_id ELSE applicant_id END",
+        application_id,
+        viewer_id,
+        role == RecruitmentRole::Owner,
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or_else(|| ApiError::not_found("application"))?;
+    lock_recruitment(
+        connection,
+        parties.recruitment_id,
+        [parties.owner_id, parties.applicant_id],
+    )
+    .await?;
+    let application = sqlx::query_as!(
+        Application,
+        r#"SELECT id, state AS "state: ApplicationState", conversation_id
+           FROM applications JOIN visible_profiles($2) ON user_id = applicant_id
+           WHERE id = $1"#,
+        application_id,
+        parties.owner_id,
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| ApiError::not_found("application"))?;
+    Ok(LockedApplication {
+        recruitment_id: parties.recruitment_id,
+        applicant_id: parties.applicant_id,
+        application,
+    })
+}
+
+impl LockedApplication {
+    fn check_pending(&self) -> ApiResult<()> {
+        if self.application.state == ApplicationState::Pending {
+            return Ok(());
+        }
+        let message = format!(
+            "application state must be Pending, got {:?}",
+            self.application.state
+        );
+        Err(ApiError::new(ErrorCode::ApplicationNotPending, message))
+    }
+
+    async fn set_state(
+        &self,
+        connection: &mut PgConnection,
+        state: ApplicationState,
+        conversation_id: Option<Uuid>,
+    ) -> ApiResult<Application> {
+        let id = self.application.id;
+        publish_recruitments_changed(connection, &[self.recruitment_id]).await?;
+        sqlx::query!(
+            "UPDATE applications SET state = $2, conversation_id = $3 WHERE id = $1",
+            id,
+            state as ApplicationState,
+            conversation_id,
+        )
+        .execute(&mut *connection)
+        .await?;
+        update_accepted_counts(connection, &[self.recruitment_id]).await?;
+        Ok(Application {
+            id,
+            state,
+            conversation_id,
+        })
+    }
+}
