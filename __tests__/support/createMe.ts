@@ -8,6 +8,8 @@ export function createMe(overrides: Partial<Me> = {}): Me {
     status: 'active',
     suspension_reason: null,
     contact_email: 'support@tonaseki.example',
+    language: 'ja',
+    message_permission: 'everyone',
     profile: {
       nickname: 'みお',
       gender: 'female',
@@ -17,6 +19,7 @@ export function createMe(overrides: Partial<Me> = {}): Me {
       favourite_player: '',
       fan_level: 'beginner',
       bio: '',
+      photo_ids: [],
       photos: [],
     },
     gender_changeable_at: null,

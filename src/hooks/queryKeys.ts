@@ -19,6 +19,7 @@ export const QUERY_ROOTS = {
   membership: ['membership'],
   blocks: ['blocks'],
   settings: ['settings'],
+  legal: ['legal'],
 } as const;
 
 export type QueryRootName = keyof typeof QUERY_ROOTS;

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useLanguageSync} from '../hooks/session/useLanguageSync';
 import {useMe} from '../hooks/session/useMe';
 import {SessionLoadingScreen} from '../screens/shared/SessionLoadingScreen';
 import type {Me} from '../services/api/types';
@@ -9,6 +10,7 @@ import {authScreens} from './routes/auth';
 import {chatScreens} from './routes/chat';
 import {discoveryScreens} from './routes/discovery';
 import {gamesScreens} from './routes/games';
+import {legalScreen} from './routes/legal';
 import {likesScreens} from './routes/likes';
 import {membershipScreens} from './routes/membership';
 import {recruitmentsScreens} from './routes/recruitments';
@@ -71,6 +73,7 @@ export function RootNavigator(): ReactElement {
   const isSignedIn = useSessionStore(state => state.session !== null);
   const {data: me} = useMe();
   const area = isSignedIn ? getUserArea(me) : 'auth';
+  useLanguageSync(area === 'signedIn');
 
   if (area === null) {
     return <SessionLoadingScreen />;
@@ -79,7 +82,10 @@ export function RootNavigator(): ReactElement {
     <>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         {/* The key removes a route that two areas share when the area changes. */}
-        <Stack.Group navigationKey={area}>{SCREENS_BY_AREA[area]}</Stack.Group>
+        <Stack.Group navigationKey={area}>
+          {SCREENS_BY_AREA[area]}
+          {legalScreen}
+        </Stack.Group>
       </Stack.Navigator>
       {area === 'signedIn' && <LiveConnection />}
     </>

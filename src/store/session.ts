@@ -9,11 +9,18 @@ export interface Session {
   userId: string;
 }
 
+interface SessionState {
+  session: Session | null;
+  /** True when the server, not the user, ended the last session. */
+  hasExpired: boolean;
+}
+
 /** Holds the id of the user whose data is on this device. It outlives an expired token. */
 const DATA_OWNER_KEY = 'data-owner-id';
 
-export const useSessionStore = create<{session: Session | null}>(() => ({
+export const useSessionStore = create<SessionState>(() => ({
   session: null,
+  hasExpired: false,
 }));
 
 export function getSessionToken(): string | null {
@@ -49,19 +56,20 @@ export async function startSession(
   }
   await tokenStorage.writeToken(session.token);
   await AsyncStorage.setItem(DATA_OWNER_KEY, session.userId);
-  useSessionStore.setState({session});
+  useSessionStore.setState({session, hasExpired: false});
 }
 
 /** Drops a token that the server refused. The user's queue, drafts and cache remain. */
 export async function expireSession(tokenStorage: TokenStorage): Promise<void> {
-  useSessionStore.setState({session: null});
+  useSessionStore.setState({session: null, hasExpired: true});
   await tokenStorage.deleteToken();
 }
 
 /** Removes the token and all of the user's data from this device. */
 export async function endSession(tokenStorage: TokenStorage): Promise<void> {
+  useSessionStore.setState({session: null, hasExpired: false});
   try {
-    await expireSession(tokenStorage);
+    await tokenStorage.deleteToken();
   } finally {
     await clearUserData();
   }

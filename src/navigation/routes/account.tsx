@@ -1,4 +1,7 @@
-import {PendingScreen} from '../PendingScreen';
+import {AccountScreen} from '../../screens/account/AccountScreen';
+import {ChangePasswordScreen} from '../../screens/auth/ChangePasswordScreen';
+import {EditProfileScreen} from '../../screens/profile/EditProfileScreen';
+import {ProfileSetupScreen} from '../../screens/profile/ProfileSetupScreen';
 import {Stack} from '../Stack';
 
 declare global {
@@ -14,12 +17,12 @@ declare global {
 
 export const accountScreens = (
   <Stack.Group>
-    <Stack.Screen name="Account" component={PendingScreen} />
-    <Stack.Screen name="EditProfile" component={PendingScreen} />
-    <Stack.Screen name="ChangePassword" component={PendingScreen} />
+    <Stack.Screen name="Account" component={AccountScreen} />
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
   </Stack.Group>
 );
 
 export const profileSetupScreen = (
-  <Stack.Screen name="ProfileSetup" component={PendingScreen} />
+  <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
 );
