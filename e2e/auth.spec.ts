@@ -110,15 +110,15 @@ test('a wrong password is reported and keeps the address', async ({
 test('sign-in reports an unreachable server and succeeds on retry', async ({
   openApp,
   createUser,
-  proxy,
+  apiProxy,
 }) => {
   const user = await createUser();
-  const page = await openApp(null, {apiUrl: proxy.url});
-  proxy.disconnect();
+  const page = await openApp(null, {apiUrl: apiProxy.url});
+  apiProxy.disconnect();
   await signInWithPassword(page, user.email, user.password);
   await expect(getVisibleText(page, 'サーバーに接続できません')).toBeVisible();
 
-  proxy.reconnect();
+  apiProxy.reconnect();
   await pressButton(page, 'ログイン');
 
   await expect(page.getByRole('tab', {name: 'さがす'})).toBeVisible();
@@ -207,14 +207,14 @@ test('sign-out revokes the token and removes the user from storage', async ({
 test('a cold start without a connection opens the cached account', async ({
   openApp,
   createUser,
-  proxy,
+  apiProxy,
 }) => {
   const user = await createUser({nickname: '外野のみお'});
-  const page = await openApp(user, {apiUrl: proxy.url});
+  const page = await openApp(user, {apiUrl: apiProxy.url});
   await page.waitForFunction(() =>
     localStorage['query-cache']?.includes('外野のみお'),
   );
-  proxy.disconnect();
+  apiProxy.disconnect();
   await restartApp(page);
   await pressButton(page, 'マイページ');
 

@@ -112,17 +112,17 @@ test('photos are cropped square and saved in the chosen order', async ({
 test('a failed upload blocks saving until it is retried', async ({
   openApp,
   createUser,
-  proxy,
+  apiProxy,
 }) => {
   const user = await createUser();
-  const page = await openApp(user, {apiUrl: proxy.url});
+  const page = await openApp(user, {apiUrl: apiProxy.url});
   await navigateTo(page, 'EditProfile');
-  proxy.disconnect();
+  apiProxy.disconnect();
   await pickPhoto(getAddPhotoButton(page), await createPhotoFile(page));
   await pressButton(page, '写真1、アップロード失敗');
   await expect(page.getByRole('button', {name: '保存する'})).toBeDisabled();
 
-  proxy.reconnect();
+  apiProxy.reconnect();
   await pressButton(page, 'もう一度アップロード');
 
   expect((await saveProfile(page, user)).photos).toHaveLength(1);

@@ -1,17 +1,19 @@
+import {HAS_ADAPTER_SERVERS, runCargoTests} from './cargoTest.mjs';
 import {findChromium} from './findChromium.js';
-import {DATABASE_URL, requireCargo, requirePostgres} from './prerequisites.mjs';
-import {runCargo, runCommand} from './runCommand.mjs';
+import {requireCargo, requirePostgres} from './prerequisites.mjs';
+import {runCommand} from './runCommand.mjs';
 
 requireCargo();
 findChromium();
 await requirePostgres();
 
-// SQLx creates its test databases through a database that must already exist.
-const maintenanceUrl = new URL(DATABASE_URL);
-maintenanceUrl.pathname = '/postgres';
-
-runCargo(['test', '--locked', '--workspace'], {
-  env: {DATABASE_URL: maintenanceUrl.href},
-});
+if (HAS_ADAPTER_SERVERS) {
+  runCargoTests(['--', '--include-ignored', '--skip', 'faults::']);
+} else {
+  console.log(
+    'Skipping the MinIO and Mailpit tests: set TEST_S3_ENDPOINT and TEST_SMTP_URL to run them.',
+  );
+  runCargoTests([]);
+}
 runCommand('jest', []);
 runCommand('npm', ['run', 'test:e2e']);

@@ -53,8 +53,8 @@ test('sign-in and legal text', async ({openApp}) => {
   await captureScreen(page, 'legal');
 });
 
-test('account and profile editing', async ({openApp, demoUser, proxy}) => {
-  const page = await openApp(demoUser, {apiUrl: proxy.url});
+test('account and profile editing', async ({openApp, demoUser, apiProxy}) => {
+  const page = await openApp(demoUser, {apiUrl: apiProxy.url});
   await navigateTo(page, 'Account');
   await captureScreen(page, 'account');
   await navigateTo(page, 'ChangePassword');
@@ -63,7 +63,7 @@ test('account and profile editing', async ({openApp, demoUser, proxy}) => {
   await captureScreen(page, 'edit-profile');
 
   const addPhotoButton = page.getByRole('button', {name: '写真を追加'}).first();
-  proxy.disconnect();
+  apiProxy.disconnect();
   await pickPhoto(addPhotoButton, await createPhotoFile(page));
   await page.getByRole('button', {name: /アップロード失敗/}).waitFor();
   await captureScreen(page, 'edit-profile-upload-failed');

@@ -18,7 +18,7 @@ export interface TestUser {
 interface AppOptions {
   language?: 'ja' | 'en';
   theme?: 'light' | 'dark';
-  /** Defaults to the test's server; pass `proxy.url` to interrupt the connection. */
+  /** Defaults to the test's server; pass `apiProxy.url` to interrupt the connection. */
   apiUrl?: string;
   /** The path of a deep link, such as `/user/<id>`. */
   path?: string;
@@ -32,7 +32,7 @@ interface Fixtures {
   server: DevServer;
   /** Calls the API without a token. */
   api: ApiClient;
-  proxy: TcpProxy;
+  apiProxy: TcpProxy;
   /** The seeded test login, with likes, chats and plans. */
   demoUser: TestUser;
   /** Creates a user with a complete profile; `fields` is the body of `POST /dev/users`. */
@@ -57,7 +57,7 @@ export const test = base.extend<Fixtures>({
 
   api: ({server}, provide) => provide(createApiClient(server.url)),
 
-  proxy: async ({server}, provide) => {
+  apiProxy: async ({server}, provide) => {
     const proxy = await startTcpProxy(server.url);
     await provide(proxy);
     proxy.stop();
