@@ -28,6 +28,7 @@ pub async fn start_metrics_server(address: SocketAddr) -> anyhow::Result<()> {
     let listener = TcpListener::bind(address)
         .await
         .with_context(|| format!("cannot listen on METRICS_ADDRESS {address}"))?;
+    tracing::info!(address = %listener.local_addr()?, "serving metrics");
     let recorder = PrometheusBuilder::new()
         .set_buckets(DURATION_BUCKETS_SECONDS)?
         .install_recorder()?;

@@ -1,6 +1,7 @@
 //! HTTP and WebSocket tests on PostgreSQL. One binary, so that the server links once.
 
 mod account;
+mod adapters;
 mod auth;
 mod blocks;
 mod chat;

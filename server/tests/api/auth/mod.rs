@@ -5,7 +5,7 @@ mod registration;
 use chrono::TimeDelta;
 use serde_json::json;
 
-use crate::support::{ApiResponse, TestServer, wait_until};
+use crate::support::{ApiResponse, TestServer, find_code, wait_until};
 
 const EMAIL: &str = "mio@example.jp";
 const PASSWORD: &str = "外野で歌う 2027";
@@ -13,11 +13,10 @@ const PASSWORD: &str = "外野で歌う 2027";
 /// Waits out the resend interval, requests a code and reads it from the mail.
 async fn receive_code(server: &TestServer, email: &str) -> String {
     let list_codes = || -> Vec<String> {
-        let pattern = regex::Regex::new(r"\d{6}").unwrap();
         let mails = server.mail.list_mail(Some(email));
         mails
             .iter()
-            .filter_map(|mail| Some(pattern.find(&mail.body)?.as_str().to_owned()))
+            .filter_map(|mail| find_code(&mail.body))
             .collect()
     };
     let previous_count = list_codes().len();

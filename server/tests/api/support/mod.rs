@@ -1,8 +1,11 @@
 //! A running server with stand-ins, and a client for it.
 
 mod client;
+pub mod deployment;
+pub mod external_services;
 mod server;
 pub mod socket;
+mod tcp_proxy;
 
 use std::time::Duration;
 
@@ -31,4 +34,10 @@ pub async fn wait_until<T>(description: &str, find_value: impl AsyncFn() -> Opti
 
 pub fn parse_time(rfc3339: &str) -> DateTime<Utc> {
     rfc3339.parse().unwrap()
+}
+
+/// The six-digit code in the body of a mail.
+pub fn find_code(body: &str) -> Option<String> {
+    let code = regex::Regex::new(r"\d{6}").unwrap().find(body)?;
+    Some(code.as_str().to_owned())
 }
