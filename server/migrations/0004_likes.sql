@@ -6,7 +6,10 @@ CREATE TABLE likes (
     UNIQUE (from_user, to_user),
     CHECK (from_user <> to_user)
 );
+CREATE INDEX likes_received_idx ON likes (to_user, created_at, from_user);
+CREATE INDEX likes_sent_idx ON likes (from_user, created_at, to_user);
 
+-- A row exists exactly when both users' likes exist.
 CREATE TABLE friendships (
     user_a uuid NOT NULL REFERENCES users,
     user_b uuid NOT NULL REFERENCES users,
@@ -14,3 +17,4 @@ CREATE TABLE friendships (
     PRIMARY KEY (user_a, user_b),
     CHECK (user_a < user_b)
 );
+CREATE INDEX friendships_user_b_idx ON friendships (user_b);

@@ -1,7 +1,9 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Finding other users: Home, a player's fans, detailed search and User detail.
 
-use crate::state::AppState;
+mod detail;
+mod home;
+mod results;
+mod routes;
+mod search;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use routes::build_router;

@@ -1,14 +1,11 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Likes between users, and the friendships that mutual likes create.
 
-use crate::state::AppState;
+mod lists;
+mod maintenance;
+mod routes;
+mod sending;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
-
-pub async fn count_pending_likes(
-    _connection: &mut sqlx::PgConnection,
-    _user_id: uuid::Uuid,
-) -> crate::error::ApiResult<i64> {
-    Ok(0)
-}
+pub use lists::{Relationship, count_pending_likes, get_relationship};
+pub use maintenance::{delete_user_data, end_friendship};
+pub use routes::build_router;
+pub use sending::send_like;

@@ -1,0 +1,141 @@
+//! The free list: Home with its quick filters, and a player's fans.
+
+use chrono::{DateTime, Utc};
+use serde::Deserialize;
+use sqlx::PgConnection;
+use utoipa::IntoParams;
+use uuid::Uuid;
+
+use super::results::{
+    DiscoveredUser, ProfileRow, build_result_page, expand_fan_level_filter, expand_gender_filter,
+};
+use crate::{
+    auth::Viewer,
+    error::{ApiError, ApiResult, ErrorCode},
+    http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
+    profiles::{FanLevel, Gender, UserSummary},
+    state::AppState,
+    text::{build_lookup_key, parse_optional_text},
+    validation::validate_field,
+};
+
+// The statements below have a literal LIMIT. With a parameter there, PostgreSQL never adopts a
+// generic plan and plans every request anew.
+const _: () = assert!(PAGE_QUERY_LIMIT == 21);
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub(super) struct QuickFilters {
+    /// Only the caller's own club.
+    club_id: Option<i16>,
+    /// Only `female`.
+    #[param(inline)]
+    gender: Option<Gender>,
+    /// Only `beginner`.
+    #[param(inline)]
+    fan_level: Option<FanLevel>,
+    /// Compared without regard to width, case and whitespace.
+    favourite_player: Option<String>,
+}
+
+impl QuickFilters {
+    fn is_free_for(&self, viewer: Viewer) -> bool {
+        self.club_id.is_none_or(|club_id| club_id == viewer.club_id)
+            && self.gender.is_none_or(|gender| gender == Gender::Female)
+            && self
+                .fan_level
+                .is_none_or(|fan_level| fan_level == FanLevel::Beginner)
+    }
+}
+
+pub(super) async fn load_home_page(
+    state: &AppState,
+    viewer: Viewer,
+    filters: &QuickFilters,
+    pager: &Pager,
+) -> ApiResult<Page<DiscoveredUser>> {
+    if !filters.is_free_for(viewer) {
+        let message = "club_id must be the caller's club, gender female and fan_level beginner; \
+                       other values require GET /users/search";
+        return Err(ApiError::new(ErrorCode::MembershipRequired, message));
+    }
+    let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
+    let now = state.now();
+    let mut connection = state.pool.acquire().await?;
+    let rows = load_rows(&mut connection, viewer.user_id, filters, before, now).await?;
+    build_result_page(&mut connection, viewer.user_id, rows, pager, now).await
+}
+
+/// Has one statement per index, so that each keeps a good cached plan.
+async fn load_rows(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    filters: &QuickFilters,
+    before: Keyset,
+    now: DateTime<Utc>,
+) -> ApiResult<Vec<ProfileRow>> {
+    let player = validate_field(
+        "favourite_player",
+        parse_optional_text(filters.favourite_player.as_deref(), 40),
+    )?;
+    let genders = expand_gender_filter(&filters.gender);
+    let fan_levels = expand_fan_level_filter(&filters.fan_level);
+    Ok(match (player, filters.club_id) {
+        (None, None) => sqlx::query_as!(
+            ProfileRow,
+            r#"SELECT build_user_summary(profile, $6) AS "user!: UserSummary", last_login_at AS "last_login_at!",
+                      favourite_player_key = (SELECT favourite_player_key FROM profiles WHERE user_id = $1)
+                          AS has_same_favourite_player
+               FROM discoverable_profiles($1, $2, $3, $4, $5) profile
+               ORDER BY last_login_at DESC, user_id DESC
+               LIMIT 21"#,
+            viewer_id,
+            before.timestamp,
+            before.id,
+            genders as &[Gender],
+            fan_levels as &[FanLevel],
+            now,
+        )
+        .fetch_all(connection)
+        .await?,
+        (None, Some(club_id)) => sqlx::query_as!(
+            ProfileRow,
+            r#"SELECT build_user_summary(profile, $6) AS "user!: UserSummary", last_login_at AS "last_login_at!",
+                      favourite_player_key = (SELECT favourite_player_key FROM profiles WHERE user_id = $1)
+                          AS has_same_favourite_player
+               FROM discoverable_profiles($1, $2, $3, $4, $5) profile
+               WHERE club_id = $7
+               ORDER BY last_login_at DESC, user_id DESC
+               LIMIT 21"#,
+            viewer_id,
+            before.timestamp,
+            before.id,
+            genders as &[Gender],
+            fan_levels as &[FanLevel],
+            now,
+club_id,
+        )
+        .fetch_all(connection)
+        .await?,
+        (Some(player), club_id) => sqlx::query_as!(
+            ProfileRow,
+            r#"SELECT build_user_summary(profile, $6) AS "user!: UserSummary", last_login_at AS "last_login_at!",
+                      favourite_player_key = (SELECT favourite_player_key FROM profiles WHERE user_id = $1)
+                          AS has_same_favourite_player
+               FROM discoverable_profiles($1, $2, $3, $4, $5) profile
+               WHERE favourite_player_key = $7 AND club_id = coalesce($8, club_id)
+               ORDER BY last_login_at DESC, user_id DESC
+               LIMIT 21"#,
+            viewer_id,
+            before.timestamp,
+            before.id,
+            genders as &[Gender],
+            fan_levels as &[FanLevel],
+            now,
+build_lookup_key(&player),
+club_id,
+        )
+        .fetch_all(connection)
+        .await?,
+    })
+}
