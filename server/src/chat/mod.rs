@@ -1,19 +1,23 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Conversations, messages and the WebSocket.
 
-use crate::state::AppState;
+mod conversations;
+mod messages;
+mod opening;
+mod read_markers;
+mod removal;
+mod routes;
+mod socket;
+mod storage;
+mod writers;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
-
-#[derive(Default)]
-pub struct ChatRuntime {}
-
-pub async fn run_message_writers(_state: AppState) {}
-
-pub async fn count_unread_messages(
-    _connection: &mut sqlx::PgConnection,
-    _user_id: uuid::Uuid,
-) -> crate::error::ApiResult<i64> {
-    Ok(0)
-}
+pub use conversations::count_unread_messages;
+pub use messages::{Message, MessageAck, NewMessage};
+pub use opening::{
+    MessageTerms, OpenConversationRequest, OpenReason, get_message_terms, open_conversation,
+    open_free_conversation,
+};
+pub use read_markers::{ReadMarker, mark_messages_read};
+pub use removal::{delete_user_data, erase_expired_messages, set_message_hidden};
+pub use routes::build_router;
+pub use storage::store_messages;
+pub use writers::{ChatRuntime, run_message_writers};
