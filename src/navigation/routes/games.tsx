@@ -1,24 +1,29 @@
-import {PendingScreen} from '../PendingScreen';
+import type {AttendeeSource} from '../../hooks/games/useAttendees';
+import {AttendeesScreen} from '../../screens/games/AttendeesScreen';
+import {GameScreen} from '../../screens/games/GameScreen';
+import {GamesScreen} from '../../screens/games/GamesScreen';
+import {PlanFormScreen} from '../../screens/games/PlanFormScreen';
 import {Stack} from '../Stack';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Game: {fixtureId: string};
+      /** `fixtureId` requires its `date`. */
       PlanForm:
         | {planId?: string; date?: string; fixtureId?: string}
         | undefined;
-      Attendees: {planId: string};
+      Attendees: AttendeeSource;
     }
   }
 }
 
-export const GamesTab = PendingScreen;
+export const GamesTab = GamesScreen;
 
 export const gamesScreens = (
   <Stack.Group>
-    <Stack.Screen name="Game" component={PendingScreen} />
-    <Stack.Screen name="PlanForm" component={PendingScreen} />
-    <Stack.Screen name="Attendees" component={PendingScreen} />
+    <Stack.Screen name="Game" component={GameScreen} />
+    <Stack.Screen name="PlanForm" component={PlanFormScreen} />
+    <Stack.Screen name="Attendees" component={AttendeesScreen} />
   </Stack.Group>
 );

@@ -1,0 +1,91 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {FixtureCard} from '../../components/FixtureCard';
+import {LoadFallback} from '../../components/LoadFallback';
+import {ScrollScreen} from '../../components/ScrollScreen';
+import {StackHeader} from '../../components/StackHeader';
+import {Tag} from '../../components/Tag';
+import {TicketsSkeleton} from '../../components/TicketsSkeleton';
+import {useFixture} from '../../hooks/games/useFixtures';
+import {usePlans} from '../../hooks/games/usePlans';
+import {invalidateRoots} from '../../hooks/queryKeys';
+import {hasErrorCode} from '../../services/api/ApiError';
+import {getJstToday} from '../../utils/dates';
+import type {ScreenProps} from '../../utils/navigation';
+import {AttendeePreview} from './components/AttendeePreview';
+import {GamePlanButton} from './components/GamePlanButton';
+
+export function GameScreen({
+  route,
+  navigation,
+}: ScreenProps<'Game'>): ReactElement {
+  const {t} = useTranslation();
+  const {fixtureId} = route.params;
+  const query = useFixture(fixtureId);
+  const fixture = query.data;
+  const plan = usePlans().data?.find(({game}) => game.date === fixture?.date);
+  const header = <StackHeader title={t('games.game.title')} />;
+
+  function showSchedule(): void {
+    navigation.navigate(
+      'Tabs',
+      {screen: 'Games', params: {section: 'schedule'}},
+      {pop: true},
+    );
+  }
+
+  if (hasErrorCode(query.error, 'not_found')) {
+    return (
+      <ScrollScreen header={header}>
+        <EmptyState
+          illustration="notFound"
+          title={t('games.game.notFoundTitle')}
+          message={t('games.game.notFoundMessage')}
+          action={{label: t('games.game.showSchedule'), onPress: showSchedule}}
+        />
+      </ScrollScreen>
+    );
+  }
+  if (fixture === undefined) {
+    return (
+      <ScrollScreen header={header}>
+        <LoadFallback query={query} skeleton={<TicketsSkeleton />} />
+      </ScrollScreen>
+    );
+  }
+
+  const isPast = fixture.date < getJstToday();
+  const isPostponed = fixture.status === 'postponed';
+  const isUpcoming = !isPast && !isPostponed;
+  return (
+    <ScrollScreen
+      header={header}
+      onRefresh={() => invalidateRoots('fixtures', 'plans', 'recruitments')}
+      footer={isUpcoming && <GamePlanButton fixture={fixture} plan={plan} />}>
+      <FixtureCard game={fixture}>
+        {isUpcoming && plan?.game.fixture_id === fixtureId && (
+          <Tag tone="accent" icon="check" label={t('games.game.isGoing')} />
+        )}
+      </FixtureCard>
+      {isUpcoming ? (
+        <>
+          <AttendeePreview source={{fixtureId}} />
+        </>
+      ) : (
+        <EmptyState
+          illustration="noGames"
+          title={t(
+            isPostponed ? 'games.game.postponedTitle' : 'games.game.pastTitle',
+          )}
+          message={t(
+            isPostponed
+              ? 'games.game.postponedMessage'
+              : 'games.game.pastMessage',
+          )}
+          action={{label: t('games.game.showSchedule'), onPress: showSchedule}}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,122 @@
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {FixtureCard} from '../../components/FixtureCard';
+import {
+  FLOATING_BUTTON_SIZE,
+  FloatingButton,
+} from '../../components/FloatingButton';
+import {LoadFallback} from '../../components/LoadFallback';
+import {TicketsSkeleton} from '../../components/TicketsSkeleton';
+import {useBottomInset} from '../../components/useBottomInset';
+import {usePullToRefresh} from '../../components/usePullToRefresh';
+import {useMonthPlans, usePlans} from '../../hooks/games/usePlans';
+import {invalidateRoots} from '../../hooks/queryKeys';
+import {useScheduleStore} from '../../store/schedule';
+import {getJstToday, type IsoDate} from '../../utils/dates';
+import {getMonthEnd} from '../../utils/months';
+import {getLastSelectableDate} from '../../validation/game';
+import {DayGames} from './components/DayGames';
+import {MonthCalendar} from './components/MonthCalendar';
+import {PlanDetails} from './components/PlanDetails';
+import {PlanTags} from './components/PlanTags';
+import {SectionHeading} from './components/SectionHeading';
+
+export function SchedulePane(): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+  const bottomInset = useBottomInset();
+  const refreshControl = usePullToRefresh(() =>
+    invalidateRoots('plans', 'fixtures'),
+  );
+  const {selectedDate: chosenDate, selectDate} = useScheduleStore();
+
+  const today = getJstToday();
+  const upcomingPlans = usePlans().data?.filter(
+    plan => plan.game.date >= today,
+  );
+  const nextPlanInMonth = upcomingPlans?.find(
+    plan => plan.game.date <= getMonthEnd(today),
+  );
+  const selectedDate = chosenDate ?? nextPlanInMonth?.game.date ?? today;
+  const monthQuery = useMonthPlans(selectedDate);
+  const selectedPlan = monthQuery.data?.find(
+    plan => plan.game.date === selectedDate,
+  );
+  const otherPlans = upcomingPlans?.filter(plan => plan !== selectedPlan) ?? [];
+
+  function addPlan(): void {
+    const isSelectable =
+      selectedDate >= today && selectedDate <= getLastSelectableDate();
+    navigation.navigate('PlanForm', {
+      date: isSelectable && !selectedPlan ? selectedDate : today,
+    });
+  }
+
+  function showPlan(date: IsoDate): void {
+    selectDate(date);
+    scrollRef.current?.scrollTo({y: 0});
+  }
+
+  return (
+    <>
+      <ScrollView ref={scrollRef} refreshControl={refreshControl}>
+        <View
+          className="gap-3 px-gutter pt-4"
+          style={{paddingBottom: bottomInset + FLOATING_BUTTON_SIZE}}>
+          <MonthCalendar
+            selectedDate={selectedDate}
+            plans={monthQuery.data ?? []}
+            onSelect={selectDate}
+          />
+          {monthQuery.data === undefined && (
+            <LoadFallback
+              query={monthQuery}
+              skeleton={<TicketsSkeleton />}
+              isCompact
+            />
+          )}
+          {selectedPlan && (
+            <PlanDetails key={selectedPlan.id} plan={selectedPlan} />
+          )}
+          {monthQuery.data && !selectedPlan && <DayGames date={selectedDate} />}
+          {upcomingPlans?.length === 0 && (
+            <Card>
+              <EmptyState
+                isCompact
+                illustration="noPlans"
+                title={t('games.schedule.emptyTitle')}
+                message={t('games.schedule.emptyMessage')}
+                action={{
+                  label: t('games.schedule.emptyAction'),
+                  onPress: addPlan,
+                }}
+              />
+            </Card>
+          )}
+          {otherPlans.length > 0 && (
+            <SectionHeading title={t('games.schedule.upcoming')} />
+          )}
+          {otherPlans.map(plan => (
+            <FixtureCard
+              key={plan.id}
+              game={plan.game}
+              onPress={() => showPlan(plan.game.date)}>
+              <PlanTags plan={plan} />
+            </FixtureCard>
+          ))}
+        </View>
+      </ScrollView>
+      <FloatingButton
+        icon="add"
+        label={t('games.plan.add')}
+        onPress={addPlan}
+      />
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import {useState, type ReactElement} from 'react';
+import {useController, useFormContext} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Field} from '../../../components/Field';
+import {IconCircle} from '../../../components/IconCircle';
+import {ListSection} from '../../../components/ListSection';
+import {Notice} from '../../../components/Notice';
+import {OptionRow} from '../../../components/OptionRow';
+import {RowsSkeleton} from '../../../components/RowsSkeleton';
+import {useDayFixtures} from '../../../hooks/games/useFixtures';
+import type {IsoDate} from '../../../utils/dates';
+import type {GameValues} from '../../../validation/game';
+import {DateField} from './DateField';
+import {FixtureOption} from './FixtureRow';
+import {VenueField} from './VenueField';
+
+/** Edits the `gameSchema` fields of the enclosing `FormProvider`: a date, then a fixture or a stadium. */
+export function GamePicker(): ReactElement {
+  const {t} = useTranslation();
+  const {control, getValues, setValue, clearErrors} =
+    useFormContext<GameValues>();
+  const date = useController({control, name: 'date'});
+  const fixtureId = useController({control, name: 'fixture_id'});
+  const venue = useController({control, name: 'venue'});
+  const {fixtures, isBundled} = useDayFixtures(date.field.value);
+  const [isVenueChosen, setIsVenueChosen] = useState(getValues('venue') !== '');
+
+  const hasNoFixtures = fixtures?.length === 0;
+  const isVenueShown =
+    fixtureId.field.value === null &&
+    (isVenueChosen || hasNoFixtures || venue.field.value !== '');
+  const gameErrorKey =
+    fixtureId.fieldState.error?.message ??
+    (isVenueShown ? undefined : venue.fieldState.error?.message);
+
+  function translateError(key: string | undefined): string | undefined {
+    return key && t(key, {defaultValue: key});
+  }
+
+  function selectDate(selectedDate: IsoDate): void {
+    if (selectedDate !== date.field.value) {
+      date.field.onChange(selectedDate);
+      fixtureId.field.onChange(null);
+    }
+  }
+
+  function selectFixture(selectedId: string | null): void {
+    fixtureId.field.onChange(selectedId);
+    setIsVenueChosen(selectedId === null);
+    if (selectedId !== null) {
+      setValue('venue', '');
+    }
+    clearErrors('venue');
+  }
+
+  return (
+    <>
+      <DateField
+        value={date.field.value}
+        onChange={selectDate}
+        error={translateError(date.fieldState.error?.message)}
+      />
+      {isBundled && (
+        <Notice icon="offline" message={t('games.picker.unavailable')} />
+      )}
+      {hasNoFixtures && !isBundled && (
+        <Notice icon="info" message={t('games.picker.noGames')} />
+      )}
+      {!hasNoFixtures && (
+        <Field
+          label={t('games.picker.game')}
+          error={translateError(gameErrorKey)}>
+          {fixtures === undefined ? (
+            <RowsSkeleton />
+          ) : (
+            <ListSection>
+              {fixtures.map(fixture => (
+                <FixtureOption
+                  key={fixture.id}
+                  fixture={fixture}
+                  isSelected={fixture.id === fixtureId.field.value}
+                  onPress={() => selectFixture(fixture.id)}
+                />
+              ))}
+              <OptionRow
+                label={t('games.picker.otherVenue')}
+                description={t('games.picker.otherVenueDescription')}
+                leading={<IconCircle icon="location" />}
+                isSelected={isVenueShown}
+                onPress={() => selectFixture(null)}
+              />
+            </ListSection>
+          )}
+        </Field>
+      )}
+      {isVenueShown && <VenueField />}
+    </>
+  );
+}
