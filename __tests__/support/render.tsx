@@ -2,7 +2,7 @@ import '../../src/i18n';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {QueryClientProvider} from '@tanstack/react-query';
-import {cleanup, render} from '@testing-library/react-native';
+import {cleanup, configure, render} from '@testing-library/react-native';
 import type {ComponentType} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Host} from 'react-native-portalize';
@@ -34,6 +34,9 @@ interface ScreenOptions {
 }
 
 const Stack = createNativeStackNavigator();
+
+// The first render of a screen also transforms its modules.
+configure({asyncUtilTimeout: 20_000});
 
 // A garbage-collection timer would keep the Jest process alive.
 const {queries, mutations} = queryClient.getDefaultOptions();

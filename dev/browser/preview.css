@@ -19,3 +19,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A word that is longer than its line breaks, as on a phone. */
+#root div[dir='auto'] {
+  overflow-wrap: anywhere;
+}

@@ -71,6 +71,9 @@ test('account and profile editing', async ({openApp, demoUser, apiProxy}) => {
   await page.evaluate(() =>
     localStorage.setItem('preview-photo-permission', 'denied'),
   );
+  await pressButton(page, /アップロード失敗/);
+  await captureScreen(page, 'edit-profile-photo-menu');
+  await pressButton(page, '削除する');
   await addPhotoButton.click();
   await captureScreen(page, 'edit-profile-photos-denied');
 });

@@ -29,6 +29,7 @@ export function CodeRequestScreen({
 
   return (
     <AuthFormScreen
+      icon={nextRoute === 'SignUp' ? 'ticket' : 'key'}
       title={t(`auth.codeRequest.${nextRoute}.title`)}
       description={t(`auth.codeRequest.${nextRoute}.description`)}
       submitLabel={t('auth.sendCode')}

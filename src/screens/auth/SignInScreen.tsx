@@ -36,6 +36,7 @@ export function SignInScreen({
 
   return (
     <AuthFormScreen
+      icon="people"
       title={t('auth.passwordSignIn.title')}
       description={t('auth.passwordSignIn.description')}
       submitLabel={t('auth.signIn')}

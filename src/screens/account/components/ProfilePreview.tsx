@@ -64,7 +64,7 @@ export function ProfilePreview({
           {t('account.emptyBio')}
         </Text>
       ) : (
-        <Text>{profile.bio}</Text>
+        <Text numberOfLines={4}>{profile.bio}</Text>
       )}
       {otherPhotos.length > 0 && (
         <View className="flex-row justify-center gap-2">

@@ -1,12 +1,16 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Button} from '../../../components/Button';
 import {FormScreen} from '../../../components/FormScreen';
+import {IconCircle} from '../../../components/IconCircle';
 import {StackHeader} from '../../../components/StackHeader';
+import type {IconName} from '../../../constants/icons';
 import type {FormSubmit} from '../../../hooks/useFormSubmit';
 import {FormErrorNotice} from '../../shared/FormErrorNotice';
 import {FormHeading} from '../../shared/FormHeading';
 
 interface AuthFormScreenProps {
+  /** Shown above `title` on a form that is short enough to have room for it. */
+  icon?: IconName;
   title: string;
   description: string;
   submitLabel: string;
@@ -17,6 +21,7 @@ interface AuthFormScreenProps {
 }
 
 export function AuthFormScreen({
+  icon,
   title,
   description,
   submitLabel,
@@ -37,6 +42,7 @@ export function AuthFormScreen({
           />
         </>
       }>
+      {icon && <IconCircle icon={icon} tone="accent" size={64} />}
       <FormHeading title={title} description={description} />
       {children}
     </FormScreen>

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FormTextField} from '../../../components/FormTextField';
 import {showToast} from '../../../components/showToast';
+import {Text} from '../../../components/Text';
 import {useRequestCode} from '../../../hooks/auth/useRequestCode';
 import {useResendCountdown} from '../../../hooks/auth/useResendCountdown';
 import {showErrorToast} from '../../../hooks/showErrorToast';
@@ -29,17 +30,22 @@ function ResendButton({email}: {email: string}): ReactElement {
   }
 
   return (
-    <Button
-      variant="link"
-      size="small"
-      label={
-        seconds > 0 ? t('auth.resendCodeIn', {seconds}) : t('auth.resendCode')
-      }
-      isDisabled={seconds > 0}
-      isPending={requestCode.isPending}
-      onPress={resendCode}
-      className="-mb-4 -mr-2.5 self-end"
-    />
+    <View className="-mb-4 min-h-11 items-end justify-center">
+      {seconds > 0 ? (
+        <Text variant="label" color="text-muted" className="px-1">
+          {t('auth.resendCodeIn', {seconds})}
+        </Text>
+      ) : (
+        <Button
+          variant="link"
+          size="small"
+          label={t('auth.resendCode')}
+          isPending={requestCode.isPending}
+          onPress={resendCode}
+          className="-mr-2.5"
+        />
+      )}
+    </View>
   );
 }
 

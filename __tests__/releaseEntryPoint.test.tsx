@@ -1,0 +1,67 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import {AppRegistry} from 'react-native';
+import {parseReleaseApiUrl} from '../src/services/api/config';
+import {API_URL, createErrorResponse, createMe, mockApi} from './support';
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: jest.fn(async () => null),
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
+
+let ReleaseApp;
+
+beforeAll(() => {
+  process.env.EXPO_PUBLIC_API_URL = API_URL;
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../index');
+  const [, getComponent] = registerComponent.mock.calls.find(
+    ([name]) => name === 'Tonaseki',
+  );
+  ReleaseApp = getComponent();
+});
+
+async function signIn(respondToMe: () => unknown) {
+  const requests = mockApi({
+    'POST /auth/login': () => ({token: 'token-1', user_id: 'user-1'}),
+    'GET /me': respondToMe,
+  });
+  render(<ReleaseApp />);
+  fireEvent.press(await screen.findByRole('button', {name: 'ログイン'}));
+  fireEvent.changeText(
+    await screen.findByLabelText('メールアドレス'),
+    'mio@fans.example',
+  );
+  const passwordField = screen.getByLabelText('パスワード');
+  fireEvent.changeText(passwordField, 'seventh-inning');
+  fireEvent(passwordField, 'submitEditing');
+  return requests;
+}
+
+it('stores the token in the keystore and opens Profile setup for a new user', async () => {
+  await signIn(() => createMe({profile: null}));
+
+  expect(await screen.findByText('プロフィール設定')).toBeOnTheScreen();
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
+    'session_token',
+    'token-1',
+    expect.anything(),
+  );
+});
+
+it('deletes the token and returns to Welcome on a 401', async () => {
+  await signIn(() => createErrorResponse(401, {code: 'unauthenticated'}));
+
+  expect(
+    await screen.findByText(/もう一度ログインしてください/),
+  ).toBeOnTheScreen();
+  expect(SecureStore.deleteItemAsync).toHaveBeenCalled();
+});
+
+it.each([undefined, '', 'http://api.tonaseki.example', 'https://'])(
+  'refuses the API address %p',
+  value => {
+    expect(() => parseReleaseApiUrl(value)).toThrow('EXPO_PUBLIC_API_URL');
+  },
+);
