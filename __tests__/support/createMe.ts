@@ -29,6 +29,8 @@ export function createMe(overrides: Partial<Me> = {}): Me {
       state: 'none',
       plan: null,
       period_end: null,
+      grace_period_end: null,
+      next_grant_at: null,
       has_paid_entitlement: false,
     },
     unread_message_count: 0,
