@@ -1,7 +1,2 @@
-import type {BillingService} from '../../src/services/billing/BillingService';
-
-export const devBillingService: BillingService | null = null;
-
-export function BillingPanel(): null {
-  return null;
-}
+export {BillingPanel} from './BillingPanel';
+export {fakeBillingService as devBillingService} from './fakeBillingService';

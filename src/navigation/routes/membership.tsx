@@ -1,4 +1,6 @@
-import {PendingScreen} from '../PendingScreen';
+import {MembershipScreen} from '../../screens/membership/MembershipScreen';
+import {DetailedSearchScreen} from '../../screens/search/DetailedSearchScreen';
+import {SearchResultsScreen} from '../../screens/search/SearchResultsScreen';
 import {Stack} from '../Stack';
 
 declare global {
@@ -6,13 +8,15 @@ declare global {
     interface RootParamList {
       Membership: undefined;
       DetailedSearch: undefined;
+      SearchResults: undefined;
     }
   }
 }
 
 export const membershipScreens = (
   <Stack.Group>
-    <Stack.Screen name="Membership" component={PendingScreen} />
-    <Stack.Screen name="DetailedSearch" component={PendingScreen} />
+    <Stack.Screen name="Membership" component={MembershipScreen} />
+    <Stack.Screen name="DetailedSearch" component={DetailedSearchScreen} />
+    <Stack.Screen name="SearchResults" component={SearchResultsScreen} />
   </Stack.Group>
 );

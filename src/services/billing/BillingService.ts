@@ -1,6 +1,6 @@
-import type {ComponentType} from 'react';
+import type {Schemas} from '../api/types';
 
-export type MembershipPlan = 'm1' | 'm3' | 'm6' | 'm12';
+export type MembershipPlan = Schemas['MembershipPlan'];
 
 export interface StorePlan {
   plan: MembershipPlan;
@@ -34,6 +34,4 @@ export interface BillingService {
   restore(): Promise<string[]>;
   getCurrentStatus(): Promise<StoreStatus>;
   openSubscriptionSettings(): Promise<void>;
-  /** The store's own controls, rendered at the end of the Membership screen. */
-  StorePanel?: ComponentType;
 }

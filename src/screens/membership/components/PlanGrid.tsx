@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+import {Icon} from '../../../components/Icon';
+import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
+import {Tag} from '../../../components/Tag';
+import {Text} from '../../../components/Text';
+import type {MembershipPlan, StorePlan} from '../../../services/billing/BillingService';
+import {formatPrice, getMonthlyPrice, getSavingPercent, PLAN_MONTH_COUNTS} from '../../../utils/membershipPlans';
+
+const GRID_CLASS_NAME = 'flex-row flex-wrap gap-3';
+const CELL_CLASS_NAME = 'grow basis-[40%] rounded-card';
+
+interface PlanGridProps {
+  plans: StorePlan[];
+  selectedPlan: MembershipPlan;
+  onSelect: (plan: MembershipPlan) => void;
+  isDisabled: boolean;
+}
+
+export function PlanGrid({plans, selectedPlan, onSelect, isDisabled}: PlanGridProps): ReactElement {
+  const {t} = useTranslation();
+
+  return (
+    <View role="radiogroup" aria-label={t('membership.plans')} className={GRID_CLASS_NAME}>
+      {plans.map(storePlan => {
+        const {plan, price, currencyCode} = storePlan;
+        const isSelected = plan === selectedPlan;
+        const savingPercent = getSavingPercent(storePlan, plans);
+
+        return (
+          <Pressable
+            key={plan}
+            role="radio"
+            aria-checked={isSelected}
+            disabled={isDisabled}
+            onPress={() => onSelect(plan)}
+            className={`${CELL_CLASS_NAME} gap-0.5 bg-surface active:opacity-70 ${
+              isSelected ? 'border-2 border-inverse p-[13px]' : 'border border-border p-3.5'
+            }`}>
+            <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-1">
+              <Text variant="label">{t('membership.duration', {count: PLAN_MONTH_COUNTS[plan]})}</Text>
+              {savingPercent > 0 && <Tag tone="premium" label={t('membership.saving', {percent: savingPercent})} />}
+            </View>
+            <View className="flex-row items-center justify-between">
+              <Text variant="title" className="shrink">{formatPrice(price, currencyCode)}</Text>
+              {isSelected && <Icon name="check" />}
+            </View>
+            <Text variant="caption" color="text-muted">
+              {t('membership.monthlyPrice', {price: formatPrice(getMonthlyPrice(storePlan), currencyCode)})}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export function PlanGridSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup className={GRID_CLASS_NAME}>
+      {Object.keys(PLAN_MONTH_COUNTS).map(plan => (
+        <Skeleton key={plan} className={`${CELL_CLASS_NAME} h-[102px]`} />
+      ))}
+    </SkeletonGroup>
+  );
+}
