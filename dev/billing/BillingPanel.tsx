@@ -46,20 +46,44 @@ function PanelControls(): ReactElement {
 
   return (
     <>
-      <Text variant="label" color="text-muted">The next purchase</Text>
+      <Text variant="label" color="text-muted">
+        The next purchase
+      </Text>
       <View style={styles.chips}>
         {OUTCOME_LABELS.map(([outcome, label]) => (
-          <Chip key={outcome} role="radio" label={label} isSelected={outcome === nextOutcome} onPress={() => useFakeStore.setState({nextOutcome: outcome, isPanelOpen: false})} />
+          <Chip
+            key={outcome}
+            role="radio"
+            label={label}
+            isSelected={outcome === nextOutcome}
+            onPress={() =>
+              useFakeStore.setState({nextOutcome: outcome, isPanelOpen: false})
+            }
+          />
         ))}
       </View>
-      <Text variant="label" color="text-muted">Subscription ({membershipState})</Text>
+      <Text variant="label" color="text-muted">
+        Subscription ({membershipState})
+      </Text>
       <View style={styles.chips}>
         {EVENT_LABELS.map(([event, label]) => (
-          <Chip key={event} label={label} isDisabled={membershipState === 'none'} onPress={() => runSimulation(() => sendStoreEvent(event))} />
+          <Chip
+            key={event}
+            label={label}
+            isDisabled={membershipState === 'none'}
+            onPress={() => runSimulation(() => sendStoreEvent(event))}
+          />
         ))}
       </View>
-      <Button variant="muted" icon="clock" label="Advance one month" onPress={() => runSimulation(advanceOneMonth)} />
-      <Text variant="caption" color="text-muted">This moves the dev server's clock for every user.</Text>
+      <Button
+        variant="muted"
+        icon="clock"
+        label="Advance one month"
+        onPress={() => runSimulation(advanceOneMonth)}
+      />
+      <Text variant="caption" color="text-muted">
+        This moves the dev server's clock for every user.
+      </Text>
     </>
   );
 }
@@ -70,13 +94,24 @@ export function BillingPanel(): ReactElement {
   const isPanelOpen = useFakeStore(state => state.isPanelOpen);
   const [routeName, setRouteName] = useState<string>();
 
-  useEffect(() => navigationRef.addListener('state', () => setRouteName(navigationRef.getCurrentRoute()?.name)), []);
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () =>
+        setRouteName(navigationRef.getCurrentRoute()?.name),
+      ),
+    [],
+  );
 
   return (
     <>
       {routeName === 'Membership' && (
         <View style={[styles.launcher, {marginTop: top}]}>
-          <IconButton icon="settings" variant="plain" label={TITLE} onPress={() => useFakeStore.setState({isPanelOpen: true})} />
+          <IconButton
+            icon="settings"
+            variant="plain"
+            label={TITLE}
+            onPress={() => useFakeStore.setState({isPanelOpen: true})}
+          />
         </View>
       )}
       <Sheet isOpen={isPanelOpen} onClose={closePanel} title={TITLE}>

@@ -10,10 +10,17 @@ export type StoreEvent = 'grace' | 'cancel' | 'renew' | 'expire' | 'refund';
 /** The longest month, so that every step passes a monthly anniversary. */
 const MONTH_MS = 31 * DAY_MS;
 
-async function sendRequest<Body>(method: string, path: string, body?: object): Promise<Body> {
+async function sendRequest<Body>(
+  method: string,
+  path: string,
+  body?: object,
+): Promise<Body> {
   const response = await fetch(resolveApiUrl(path), {
     method,
-    headers: {...getRequestHeaders(getSessionToken()), 'Content-Type': 'application/json'},
+    headers: {
+      ...getRequestHeaders(getSessionToken()),
+      'Content-Type': 'application/json',
+    },
     body: JSON.stringify(body),
   });
   if (!response.ok) {
@@ -22,13 +29,22 @@ async function sendRequest<Body>(method: string, path: string, body?: object): P
   return response.json();
 }
 
-export async function createPurchaseToken(plan: MembershipPlan): Promise<string> {
-  const body = await sendRequest<{purchase_token: string}>('POST', '/dev/store/purchases', {plan});
+export async function createPurchaseToken(
+  plan: MembershipPlan,
+): Promise<string> {
+  const body = await sendRequest<{purchase_token: string}>(
+    'POST',
+    '/dev/store/purchases',
+    {plan},
+  );
   return body.purchase_token;
 }
 
 export async function listPurchaseTokens(): Promise<string[]> {
-  const body = await sendRequest<{purchase_tokens: string[]}>('GET', '/dev/store/purchases');
+  const body = await sendRequest<{purchase_tokens: string[]}>(
+    'GET',
+    '/dev/store/purchases',
+  );
   return body.purchase_tokens;
 }
 
@@ -42,7 +58,9 @@ export async function advanceOneMonth(): Promise<void> {
   const {now} = await sendRequest<{now: string}>('GET', '/dev/clock');
   const newTime = new Date(Date.parse(now) + MONTH_MS);
   await sendRequest('PUT', '/dev/clock', {now: newTime.toISOString()});
-  const hasPeriodEnded = membership.period_end !== null && new Date(membership.period_end) <= newTime;
+  const hasPeriodEnded =
+    membership.period_end !== null &&
+    new Date(membership.period_end) <= newTime;
   if (membership.state === 'active' && hasPeriodEnded) {
     await sendStoreEvent('renew');
   }

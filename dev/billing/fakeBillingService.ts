@@ -1,4 +1,8 @@
-import type {BillingService, PurchaseResult, StorePlan} from '../../src/services/billing/BillingService';
+import type {
+  BillingService,
+  PurchaseResult,
+  StorePlan,
+} from '../../src/services/billing/BillingService';
 import {createUserStore} from '../../src/store/createUserStore';
 import {createPurchaseToken, listPurchaseTokens} from './devStoreApi';
 
@@ -20,7 +24,11 @@ const PLANS: StorePlan[] = [
 
 export const useFakeStore = createUserStore<FakeStoreState>(
   'fake-store',
-  () => ({nextOutcome: 'purchased', unfinishedPurchaseTokens: [], isPanelOpen: false}),
+  () => ({
+    nextOutcome: 'purchased',
+    unfinishedPurchaseTokens: [],
+    isPanelOpen: false,
+  }),
   {partialize: ({unfinishedPurchaseTokens}) => ({unfinishedPurchaseTokens})},
 );
 
@@ -37,13 +45,20 @@ export const fakeBillingService: BillingService = {
       return {outcome};
     }
     const purchaseToken = await createPurchaseToken(plan);
-    useFakeStore.setState(state => ({unfinishedPurchaseTokens: [...state.unfinishedPurchaseTokens, purchaseToken]}));
+    useFakeStore.setState(state => ({
+      unfinishedPurchaseTokens: [
+        ...state.unfinishedPurchaseTokens,
+        purchaseToken,
+      ],
+    }));
     return {outcome, purchaseToken};
   },
 
   finishPurchase: async purchaseToken => {
     useFakeStore.setState(state => ({
-      unfinishedPurchaseTokens: state.unfinishedPurchaseTokens.filter(token => token !== purchaseToken),
+      unfinishedPurchaseTokens: state.unfinishedPurchaseTokens.filter(
+        token => token !== purchaseToken,
+      ),
     }));
   },
 

@@ -1,7 +1,12 @@
 import type {Schemas} from '../services/api/types';
 import {createUserStore} from './createUserStore';
 
-export const LAST_LOGIN_BANDS = {1: 'hour', 24: 'day', 72: 'three_days', 168: 'week'} as const;
+export const LAST_LOGIN_BANDS = {
+  1: 'hour',
+  24: 'day',
+  72: 'three_days',
+  168: 'week',
+} as const;
 
 export type LastLoginHours = keyof typeof LAST_LOGIN_BANDS;
 
@@ -22,7 +27,10 @@ const EMPTY_FILTERS: SearchFilters = {
   fanLevel: null,
 };
 
-export const useSearchFilters = createUserStore<SearchFilters>('search-filters', () => EMPTY_FILTERS);
+export const useSearchFilters = createUserStore<SearchFilters>(
+  'search-filters',
+  () => EMPTY_FILTERS,
+);
 
 export function updateSearchFilters(changes: Partial<SearchFilters>): void {
   useSearchFilters.setState(changes);
@@ -33,8 +41,13 @@ export function resetSearchFilters(): void {
 }
 
 /** Removes `toggledIds` if all are selected, else adds them. Sorts, so equal sets share a cache key. */
-export function toggleIds(selectedIds: number[], toggledIds: number[]): number[] {
+export function toggleIds(
+  selectedIds: number[],
+  toggledIds: number[],
+): number[] {
   const otherIds = selectedIds.filter(id => !toggledIds.includes(id));
   const areAllSelected = toggledIds.every(id => selectedIds.includes(id));
-  return (areAllSelected ? otherIds : [...otherIds, ...toggledIds]).sort((left, right) => left - right);
+  return (areAllSelected ? otherIds : [...otherIds, ...toggledIds]).sort(
+    (left, right) => left - right,
+  );
 }

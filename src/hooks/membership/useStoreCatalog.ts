@@ -1,5 +1,9 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
-import type {BillingService, StorePlan, StoreStatus} from '../../services/billing/BillingService';
+import type {
+  BillingService,
+  StorePlan,
+  StoreStatus,
+} from '../../services/billing/BillingService';
 import {QUERY_ROOTS} from '../queryKeys';
 
 export interface StoreCatalog extends StoreStatus {
@@ -7,11 +11,16 @@ export interface StoreCatalog extends StoreStatus {
 }
 
 /** The store's plans and status. Never persisted: a stale price must not be offered. */
-export function useStoreCatalog(billing: BillingService): UseQueryResult<StoreCatalog> {
+export function useStoreCatalog(
+  billing: BillingService,
+): UseQueryResult<StoreCatalog> {
   return useQuery({
     queryKey: [...QUERY_ROOTS.membership, 'storeCatalog'],
     queryFn: async () => {
-      const [plans, status] = await Promise.all([billing.getPlans(), billing.getCurrentStatus()]);
+      const [plans, status] = await Promise.all([
+        billing.getPlans(),
+        billing.getCurrentStatus(),
+      ]);
       return {plans, ...status};
     },
     meta: {persistence: 'none'},

@@ -6,9 +6,13 @@ import type {SearchFilters} from '../../store/searchFilters';
 import {invalidateRoots, QUERY_ROOTS} from '../queryKeys';
 import {useCursorQuery} from '../useCursorQuery';
 
-type SearchResult = Schemas['UserCard'];
+type SearchResult = Schemas['DiscoveredUser'];
 
-async function fetchSearchPage(filters: SearchFilters, cursor: string | undefined, signal: AbortSignal): Promise<CursorPage<SearchResult>> {
+async function fetchSearchPage(
+  filters: SearchFilters,
+  cursor: string | undefined,
+  signal: AbortSignal,
+): Promise<CursorPage<SearchResult>> {
   const query = {
     last_login_within_hours: filters.lastLoginHours ?? undefined,
     prefecture_codes: filters.prefectureCodes,
@@ -18,7 +22,9 @@ async function fetchSearchPage(filters: SearchFilters, cursor: string | undefine
     cursor,
   };
   try {
-    return await unwrapResponse(api.GET('/users/search', {params: {query}, signal}));
+    return await unwrapResponse(
+      api.GET('/users/search', {params: {query}, signal}),
+    );
   } catch (error) {
     // The membership ended after `/me` was cached; refetching it locks the screen.
     if (hasErrorCode(error, 'membership_required')) {
@@ -28,7 +34,9 @@ async function fetchSearchPage(filters: SearchFilters, cursor: string | undefine
   }
 }
 
-export function useUserSearch(filters: SearchFilters): UseInfiniteQueryResult<SearchResult[]> {
+export function useUserSearch(
+  filters: SearchFilters,
+): UseInfiniteQueryResult<SearchResult[]> {
   return useCursorQuery({
     queryKey: [...QUERY_ROOTS.users, 'search', filters],
     fetchPage: (cursor, signal) => fetchSearchPage(filters, cursor, signal),

@@ -26,7 +26,11 @@ export function MembershipScreen(): ReactElement | null {
         isCompact
         illustration="wallet"
         title={t('membership.unavailable.title')}
-        message={t(me.membership.has_paid_entitlement ? 'membership.unavailable.memberMessage' : 'membership.unavailable.message')}
+        message={t(
+          me.membership.has_paid_entitlement
+            ? 'membership.unavailable.memberMessage'
+            : 'membership.unavailable.message',
+        )}
       />
     </MembershipFrame>
   );

@@ -6,7 +6,12 @@ import {Button} from '../../components/Button';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {StackHeader} from '../../components/StackHeader';
 import {useMe} from '../../hooks/session/useMe';
-import {LAST_LOGIN_BANDS, resetSearchFilters, updateSearchFilters, useSearchFilters} from '../../store/searchFilters';
+import {
+  LAST_LOGIN_BANDS,
+  resetSearchFilters,
+  updateSearchFilters,
+  useSearchFilters,
+} from '../../store/searchFilters';
 import type {ScreenProps} from '../../utils/navigation';
 import {ClubFilter, PrefectureFilter} from './components/MultipleChoiceFilters';
 import {FilterGroup} from './components/FilterGroup';
@@ -18,7 +23,9 @@ const LAST_LOGIN_HOURS = [1, 24, 72, 168] as const;
 const GENDERS = ['female', 'male', 'other'] as const;
 const FAN_LEVELS = ['beginner', 'regular', 'devoted'] as const;
 
-export function DetailedSearchScreen({navigation}: ScreenProps<'DetailedSearch'>): ReactElement {
+export function DetailedSearchScreen({
+  navigation,
+}: ScreenProps<'DetailedSearch'>): ReactElement {
   const {t} = useTranslation();
   const {data: me} = useMe();
   const filters = useSearchFilters();
@@ -29,27 +36,51 @@ export function DetailedSearchScreen({navigation}: ScreenProps<'DetailedSearch'>
   }
 
   const resetButton = (
-    <Button variant="link" size="small" label={t('search.reset')} isDisabled={Object.values(labels).flat().length === 0} onPress={resetSearchFilters} className="-mr-3" />
+    <Button
+      variant="link"
+      size="small"
+      label={t('search.reset')}
+      isDisabled={Object.values(labels).flat().length === 0}
+      onPress={resetSearchFilters}
+      className="-mr-3"
+    />
   );
 
   return (
     <ScrollScreen
       header={<StackHeader title={t('search.title')} right={resetButton} />}
-      footer={<Button icon="search" label={t('search.submit')} onPress={() => navigation.navigate('SearchResults')} />}>
+      footer={
+        <Button
+          icon="search"
+          label={t('search.submit')}
+          onPress={() => navigation.navigate('SearchResults')}
+        />
+      }>
       <View className="gap-3">
-        <FilterGroup name="lastLogin" selectedLabels={labels.lastLogin} isInitiallyExpanded>
+        <FilterGroup
+          name="lastLogin"
+          selectedLabels={labels.lastLogin}
+          isInitiallyExpanded>
           <SingleChoiceFilter
             values={LAST_LOGIN_HOURS}
             selectedValue={filters.lastLoginHours}
-            getLabel={hours => t(`components.lastSeen.${LAST_LOGIN_BANDS[hours]}`)}
+            getLabel={hours =>
+              t(`components.lastSeen.${LAST_LOGIN_BANDS[hours]}`)
+            }
             onChange={lastLoginHours => updateSearchFilters({lastLoginHours})}
           />
         </FilterGroup>
         <FilterGroup name="prefectures" selectedLabels={labels.prefectures}>
-          <PrefectureFilter selectedIds={filters.prefectureCodes} onChange={prefectureCodes => updateSearchFilters({prefectureCodes})} />
+          <PrefectureFilter
+            selectedIds={filters.prefectureCodes}
+            onChange={prefectureCodes => updateSearchFilters({prefectureCodes})}
+          />
         </FilterGroup>
         <FilterGroup name="clubs" selectedLabels={labels.clubs}>
-          <ClubFilter selectedIds={filters.clubIds} onChange={clubIds => updateSearchFilters({clubIds})} />
+          <ClubFilter
+            selectedIds={filters.clubIds}
+            onChange={clubIds => updateSearchFilters({clubIds})}
+          />
         </FilterGroup>
         <FilterGroup name="gender" selectedLabels={labels.gender}>
           <SingleChoiceFilter

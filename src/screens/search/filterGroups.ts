@@ -6,7 +6,13 @@ import {useLanguage} from '../../components/useLanguage';
 import {REGIONS} from '../../constants/prefectures';
 import {LAST_LOGIN_BANDS, type SearchFilters} from '../../store/searchFilters';
 
-export const FILTER_GROUP_NAMES = ['lastLogin', 'prefectures', 'clubs', 'gender', 'fanLevel'] as const;
+export const FILTER_GROUP_NAMES = [
+  'lastLogin',
+  'prefectures',
+  'clubs',
+  'gender',
+  'fanLevel',
+] as const;
 
 export type FilterGroupName = (typeof FILTER_GROUP_NAMES)[number];
 
@@ -19,9 +25,14 @@ export const FILTER_GROUP_ICONS: Record<FilterGroupName, IconName> = {
 };
 
 /** Names a fully selected region instead of its prefectures. */
-function listPrefectureLabels(codes: number[], language: 'ja' | 'en'): string[] {
+function listPrefectureLabels(
+  codes: number[],
+  language: 'ja' | 'en',
+): string[] {
   return REGIONS.flatMap(region => {
-    const selected = region.prefectures.filter(({code}) => codes.includes(code));
+    const selected = region.prefectures.filter(({code}) =>
+      codes.includes(code),
+    );
     return selected.length === region.prefectures.length
       ? [region[language]]
       : selected.map(prefecture => prefecture[language]);
@@ -29,16 +40,22 @@ function listPrefectureLabels(codes: number[], language: 'ja' | 'en'): string[] 
 }
 
 /** The labels of the selected values in each group. */
-export function useFilterLabels(filters: SearchFilters): Record<FilterGroupName, string[]> {
+export function useFilterLabels(
+  filters: SearchFilters,
+): Record<FilterGroupName, string[]> {
   const {t} = useTranslation();
   const language = useLanguage();
   const clubs = useClubs();
   const {lastLoginHours, prefectureCodes, clubIds, gender, fanLevel} = filters;
 
   return {
-    lastLogin: lastLoginHours ? [t(`components.lastSeen.${LAST_LOGIN_BANDS[lastLoginHours]}`)] : [],
+    lastLogin: lastLoginHours
+      ? [t(`components.lastSeen.${LAST_LOGIN_BANDS[lastLoginHours]}`)]
+      : [],
     prefectures: listPrefectureLabels(prefectureCodes, language),
-    clubs: clubs.filter(({id}) => clubIds.includes(id)).map(club => club.shortName),
+    clubs: clubs
+      .filter(({id}) => clubIds.includes(id))
+      .map(club => club.shortName),
     gender: gender ? [t(`components.gender.${gender}`)] : [],
     fanLevel: fanLevel ? [t(`components.fanLevel.${fanLevel}`)] : [],
   };

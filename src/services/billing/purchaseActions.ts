@@ -11,13 +11,24 @@ export type PurchaseAction =
   | {type: 'resubmit'; purchaseTokens: string[]}
   | {type: 'restore'};
 
-export type PurchaseOutcome = 'purchased' | 'restored' | 'noActivePurchase' | 'cancelled' | 'pending' | 'failed';
+export type PurchaseOutcome =
+  | 'purchased'
+  | 'restored'
+  | 'noActivePurchase'
+  | 'cancelled'
+  | 'pending'
+  | 'failed';
 
 /** Leaves the purchase unfinished after any failure that a later attempt can overcome. */
-async function submitToken(billing: BillingService, purchaseToken: string): Promise<Schemas['MembershipStatus']> {
+async function submitToken(
+  billing: BillingService,
+  purchaseToken: string,
+): Promise<Schemas['MembershipStatus']> {
   try {
     const membership = await unwrapResponse(
-      api.POST('/membership/purchases', {body: {purchase_token: purchaseToken}}),
+      api.POST('/membership/purchases', {
+        body: {purchase_token: purchaseToken},
+      }),
     );
     await billing.finishPurchase(purchaseToken);
     return membership;
@@ -30,7 +41,11 @@ async function submitToken(billing: BillingService, purchaseToken: string): Prom
 }
 
 /** Returns whether the user has a paid entitlement after the last token. */
-async function submitTokens(billing: BillingService, purchaseTokens: string[], onMembership: MembershipListener): Promise<boolean> {
+async function submitTokens(
+  billing: BillingService,
+  purchaseTokens: string[],
+  onMembership: MembershipListener,
+): Promise<boolean> {
   let hasPaidEntitlement = false;
   for (const purchaseToken of purchaseTokens) {
     const membership = await submitToken(billing, purchaseToken);
@@ -41,7 +56,10 @@ async function submitTokens(billing: BillingService, purchaseTokens: string[], o
 }
 
 /** Returns the tokens to submit, or the outcome when the store produced none. */
-async function requestTokens(billing: BillingService, action: PurchaseAction): Promise<string[] | PurchaseOutcome> {
+async function requestTokens(
+  billing: BillingService,
+  action: PurchaseAction,
+): Promise<string[] | PurchaseOutcome> {
   if (action.type === 'resubmit') {
     return action.purchaseTokens;
   }
@@ -50,14 +68,20 @@ async function requestTokens(billing: BillingService, action: PurchaseAction): P
   }
   try {
     const result = await billing.purchase(action.plan, action.userId);
-    return result.outcome === 'purchased' ? [result.purchaseToken] : result.outcome;
+    return result.outcome === 'purchased'
+      ? [result.purchaseToken]
+      : result.outcome;
   } catch {
     return 'failed';
   }
 }
 
 /** Rejects when a restore cannot reach the store or the server does not accept a token. */
-export async function runPurchaseAction(billing: BillingService, action: PurchaseAction, onMembership: MembershipListener): Promise<PurchaseOutcome> {
+export async function runPurchaseAction(
+  billing: BillingService,
+  action: PurchaseAction,
+  onMembership: MembershipListener,
+): Promise<PurchaseOutcome> {
   const tokensOrOutcome = await requestTokens(billing, action);
   if (!Array.isArray(tokensOrOutcome)) {
     return tokensOrOutcome;

@@ -20,7 +20,11 @@ export function BenefitsCard({isMember}: {isMember: boolean}): ReactElement {
     <Card glow={isMember ? undefined : 'premium'} className="gap-3 p-5">
       {!isMember && <MemberLabel />}
       <Text role="heading" variant={isMember ? 'heading' : 'title'}>
-        {t(isMember ? 'membership.benefits.memberTitle' : 'membership.benefits.title')}
+        {t(
+          isMember
+            ? 'membership.benefits.memberTitle'
+            : 'membership.benefits.title',
+        )}
       </Text>
       {BENEFITS.map(({name, icon}) => (
         <View key={name} className="flex-row items-center gap-2.5">

@@ -16,7 +16,13 @@ export function LegalLinks({children}: {children?: ReactNode}): ReactElement {
     <View className="-mx-gutter -my-1 flex-row flex-wrap justify-center">
       {children}
       {DOCUMENTS.map(document => (
-        <Button key={document} variant="text" size="small" label={t(`membership.${document}`)} onPress={() => navigation.navigate('Legal', {document})} />
+        <Button
+          key={document}
+          variant="text"
+          size="small"
+          label={t(`membership.${document}`)}
+          onPress={() => navigation.navigate('Legal', {document})}
+        />
       ))}
     </View>
   );

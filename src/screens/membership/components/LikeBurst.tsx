@@ -1,6 +1,12 @@
 import {useEffect, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle, useSharedValue, withDelay, withSpring, type SharedValue} from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
@@ -25,7 +31,10 @@ interface ParticleProps {
   progress: SharedValue<number>;
 }
 
-function Particle({particle: {icon, x, y, size, rotation}, progress}: ParticleProps): ReactElement {
+function Particle({
+  particle: {icon, x, y, size, rotation},
+  progress,
+}: ParticleProps): ReactElement {
   const style = useAnimatedStyle(() => ({
     transform: [
       {translateX: x * progress.value},
@@ -37,7 +46,11 @@ function Particle({particle: {icon, x, y, size, rotation}, progress}: ParticlePr
 
   return (
     <Animated.View style={[styles.particle, style]}>
-      <Icon name={icon} size={size} color={icon === 'heart' ? 'like' : 'premium'} />
+      <Icon
+        name={icon}
+        size={size}
+        color={icon === 'heart' ? 'like' : 'premium'}
+      />
     </Animated.View>
   );
 }
@@ -45,10 +58,15 @@ function Particle({particle: {icon, x, y, size, rotation}, progress}: ParticlePr
 /** Decorative. With reduced motion, Reanimated shows the final frame at once. */
 export function LikeBurst({count}: {count: number}): ReactElement {
   const progress = useSharedValue(0);
-  const badgeStyle = useAnimatedStyle(() => ({transform: [{scale: 0.6 + 0.4 * progress.value}]}));
+  const badgeStyle = useAnimatedStyle(() => ({
+    transform: [{scale: 0.6 + 0.4 * progress.value}],
+  }));
 
   useEffect(() => {
-    progress.value = withDelay(START_DELAY_MS, withSpring(1, {duration: 800, dampingRatio: 0.55}));
+    progress.value = withDelay(
+      START_DELAY_MS,
+      withSpring(1, {duration: 800, dampingRatio: 0.55}),
+    );
   }, [progress]);
 
   return (

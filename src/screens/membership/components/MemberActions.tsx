@@ -11,7 +11,10 @@ interface MemberActionsProps {
   onOpenStoreSettings: () => void;
 }
 
-export function MemberActions({isMember, onOpenStoreSettings}: MemberActionsProps): ReactElement {
+export function MemberActions({
+  isMember,
+  onOpenStoreSettings,
+}: MemberActionsProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
 
@@ -22,7 +25,14 @@ export function MemberActions({isMember, onOpenStoreSettings}: MemberActionsProp
         tone="secondary"
         title={t('membership.storeSettings.title')}
         description={t('membership.storeSettings.description')}
-        trailing={<Icon name="externalLink" variant="Linear" size={18} color="text-muted" />}
+        trailing={
+          <Icon
+            name="externalLink"
+            variant="Linear"
+            size={18}
+            color="text-muted"
+          />
+        }
         onPress={onOpenStoreSettings}
       />
       {isMember && (
@@ -30,7 +40,9 @@ export function MemberActions({isMember, onOpenStoreSettings}: MemberActionsProp
           icon="search"
           tone="premium"
           title={t('membership.openSearch')}
-          onPress={() => navigation.navigate('DetailedSearch', undefined, {pop: true})}
+          onPress={() =>
+            navigation.navigate('DetailedSearch', undefined, {pop: true})
+          }
         />
       )}
     </ListSection>

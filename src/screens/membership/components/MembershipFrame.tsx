@@ -15,7 +15,11 @@ interface MembershipFrameProps {
 }
 
 /** The status and the benefits, which need no store. */
-export function MembershipFrame({membership, footer, children}: MembershipFrameProps): ReactElement {
+export function MembershipFrame({
+  membership,
+  footer,
+  children,
+}: MembershipFrameProps): ReactElement {
   const {t} = useTranslation();
 
   return (

@@ -6,8 +6,16 @@ import {Icon} from '../../../components/Icon';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
-import type {MembershipPlan, StorePlan} from '../../../services/billing/BillingService';
-import {formatPrice, getMonthlyPrice, getSavingPercent, PLAN_MONTH_COUNTS} from '../../../utils/membershipPlans';
+import type {
+  MembershipPlan,
+  StorePlan,
+} from '../../../services/billing/BillingService';
+import {
+  formatPrice,
+  getMonthlyPrice,
+  getSavingPercent,
+  PLAN_MONTH_COUNTS,
+} from '../../../utils/membershipPlans';
 
 const GRID_CLASS_NAME = 'flex-row flex-wrap gap-3';
 const CELL_CLASS_NAME = 'grow basis-[40%] rounded-card';
@@ -19,11 +27,19 @@ interface PlanGridProps {
   isDisabled: boolean;
 }
 
-export function PlanGrid({plans, selectedPlan, onSelect, isDisabled}: PlanGridProps): ReactElement {
+export function PlanGrid({
+  plans,
+  selectedPlan,
+  onSelect,
+  isDisabled,
+}: PlanGridProps): ReactElement {
   const {t} = useTranslation();
 
   return (
-    <View role="radiogroup" aria-label={t('membership.plans')} className={GRID_CLASS_NAME}>
+    <View
+      role="radiogroup"
+      aria-label={t('membership.plans')}
+      className={GRID_CLASS_NAME}>
       {plans.map(storePlan => {
         const {plan, price, currencyCode} = storePlan;
         const isSelected = plan === selectedPlan;
@@ -37,18 +53,31 @@ export function PlanGrid({plans, selectedPlan, onSelect, isDisabled}: PlanGridPr
             disabled={isDisabled}
             onPress={() => onSelect(plan)}
             className={`${CELL_CLASS_NAME} gap-0.5 bg-surface active:opacity-70 ${
-              isSelected ? 'border-2 border-inverse p-[13px]' : 'border border-border p-3.5'
+              isSelected
+                ? 'border-2 border-inverse p-[13px]'
+                : 'border border-border p-3.5'
             }`}>
             <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-1">
-              <Text variant="label">{t('membership.duration', {count: PLAN_MONTH_COUNTS[plan]})}</Text>
-              {savingPercent > 0 && <Tag tone="premium" label={t('membership.saving', {percent: savingPercent})} />}
+              <Text variant="label">
+                {t('membership.duration', {count: PLAN_MONTH_COUNTS[plan]})}
+              </Text>
+              {savingPercent > 0 && (
+                <Tag
+                  tone="premium"
+                  label={t('membership.saving', {percent: savingPercent})}
+                />
+              )}
             </View>
             <View className="flex-row items-center justify-between">
-              <Text variant="title" className="shrink">{formatPrice(price, currencyCode)}</Text>
+              <Text variant="title" className="shrink">
+                {formatPrice(price, currencyCode)}
+              </Text>
               {isSelected && <Icon name="check" />}
             </View>
             <Text variant="caption" color="text-muted">
-              {t('membership.monthlyPrice', {price: formatPrice(getMonthlyPrice(storePlan), currencyCode)})}
+              {t('membership.monthlyPrice', {
+                price: formatPrice(getMonthlyPrice(storePlan), currencyCode),
+              })}
             </Text>
           </Pressable>
         );

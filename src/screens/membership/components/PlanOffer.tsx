@@ -5,7 +5,10 @@ import {EmptyState} from '../../../components/EmptyState';
 import {LoadFallback, type LoadState} from '../../../components/LoadFallback';
 import {Text} from '../../../components/Text';
 import type {StoreCatalog} from '../../../hooks/membership/useStoreCatalog';
-import type {MembershipPlan, StorePlan} from '../../../services/billing/BillingService';
+import type {
+  MembershipPlan,
+  StorePlan,
+} from '../../../services/billing/BillingService';
 import {formatPrice, PLAN_MONTH_COUNTS} from '../../../utils/membershipPlans';
 import {PlanGrid, PlanGridSkeleton} from './PlanGrid';
 
@@ -17,11 +20,18 @@ interface PlanOfferProps {
   isDisabled: boolean;
 }
 
-export function PlanOffer({catalog, selectedPlan, onSelect, isDisabled}: PlanOfferProps): ReactElement {
+export function PlanOffer({
+  catalog,
+  selectedPlan,
+  onSelect,
+  isDisabled,
+}: PlanOfferProps): ReactElement {
   const {t} = useTranslation();
 
   if (catalog.data === undefined) {
-    return <LoadFallback isCompact query={catalog} skeleton={<PlanGridSkeleton />} />;
+    return (
+      <LoadFallback isCompact query={catalog} skeleton={<PlanGridSkeleton />} />
+    );
   }
   if (selectedPlan === undefined) {
     return (
@@ -29,14 +39,23 @@ export function PlanOffer({catalog, selectedPlan, onSelect, isDisabled}: PlanOff
         isCompact
         illustration="wallet"
         title={t('membership.unavailable.title')}
-        message={t(catalog.data.canMakePayments ? 'membership.unavailable.message' : 'membership.unavailable.restrictedMessage')}
+        message={t(
+          catalog.data.canMakePayments
+            ? 'membership.unavailable.message'
+            : 'membership.unavailable.restrictedMessage',
+        )}
       />
     );
   }
 
   return (
     <>
-      <PlanGrid plans={catalog.data.plans} selectedPlan={selectedPlan.plan} onSelect={onSelect} isDisabled={isDisabled} />
+      <PlanGrid
+        plans={catalog.data.plans}
+        selectedPlan={selectedPlan.plan}
+        onSelect={onSelect}
+        isDisabled={isDisabled}
+      />
       <Text variant="caption" color="text-muted">
         {t('membership.renewalTerms', {
           count: PLAN_MONTH_COUNTS[selectedPlan.plan],

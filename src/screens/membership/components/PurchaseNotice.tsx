@@ -19,7 +19,10 @@ interface PurchaseNoticeProps {
 }
 
 /** Reports every result of the last action except a completed purchase, which has its own sheet. */
-export function PurchaseNotice({flow, hasUnfinishedPurchase}: PurchaseNoticeProps): ReactElement | null {
+export function PurchaseNotice({
+  flow,
+  hasUnfinishedPurchase,
+}: PurchaseNoticeProps): ReactElement | null {
   const {t} = useTranslation();
 
   if (hasUnfinishedPurchase) {
@@ -27,7 +30,11 @@ export function PurchaseNotice({flow, hasUnfinishedPurchase}: PurchaseNoticeProp
       <Notice
         tone="premium"
         title={t('membership.unfinished.title')}
-        message={flow.isError ? getErrorMessage(flow.error) : t('membership.unfinished.message')}
+        message={
+          flow.isError
+            ? getErrorMessage(flow.error)
+            : t('membership.unfinished.message')
+        }
       />
     );
   }
@@ -37,5 +44,10 @@ export function PurchaseNotice({flow, hasUnfinishedPurchase}: PurchaseNoticeProp
   if (flow.data === undefined || flow.data === 'purchased') {
     return null;
   }
-  return <Notice tone={OUTCOME_TONES[flow.data]} message={t(`membership.outcome.${flow.data}`)} />;
+  return (
+    <Notice
+      tone={OUTCOME_TONES[flow.data]}
+      message={t(`membership.outcome.${flow.data}`)}
+    />
+  );
 }

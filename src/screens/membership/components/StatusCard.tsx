@@ -11,9 +11,19 @@ import {formatFullDate, toJstDate} from '../../../utils/dates';
 import {PLAN_MONTH_COUNTS} from '../../../utils/membershipPlans';
 import {MemberLabel} from './MemberLabel';
 
-const STATE_TONES = {active: 'accent', grace: 'danger', cancelled: 'neutral'} as const;
+const STATE_TONES = {
+  active: 'accent',
+  grace: 'danger',
+  cancelled: 'neutral',
+} as const;
 
-function DateRow({label, instant}: {label: string; instant: string}): ReactElement {
+function DateRow({
+  label,
+  instant,
+}: {
+  label: string;
+  instant: string;
+}): ReactElement {
   const {t} = useTranslation();
 
   return (
@@ -24,15 +34,30 @@ function DateRow({label, instant}: {label: string; instant: string}): ReactEleme
   );
 }
 
-export function StatusCard({membership}: {membership: Schemas['MembershipStatus']}): ReactElement | null {
+export function StatusCard({
+  membership,
+}: {
+  membership: Schemas['MembershipStatus'];
+}): ReactElement | null {
   const {t} = useTranslation();
-  const {state, plan, period_end: periodEnd, next_grant_at: nextGrantAt} = membership;
+  const {
+    state,
+    plan,
+    period_end: periodEnd,
+    next_grant_at: nextGrantAt,
+  } = membership;
 
   if (state === 'none' || plan === null || periodEnd === null) {
     return null;
   }
   if (state === 'expired') {
-    return <Notice icon="clock" title={t('membership.expired.title')} message={t('membership.expired.message')} />;
+    return (
+      <Notice
+        icon="clock"
+        title={t('membership.expired.title')}
+        message={t('membership.expired.message')}
+      />
+    );
   }
 
   return (
@@ -43,12 +68,25 @@ export function StatusCard({membership}: {membership: Schemas['MembershipStatus'
           {t('membership.planName', {months: PLAN_MONTH_COUNTS[plan]})}
         </Text>
         <View>
-          <Tag tone={STATE_TONES[state]} label={t(`membership.${state}.label`)} />
+          <Tag
+            tone={STATE_TONES[state]}
+            label={t(`membership.${state}.label`)}
+          />
         </View>
       </View>
-      <DateRow label={t(`membership.${state}.dateLabel`)} instant={membership.grace_period_end ?? periodEnd} />
-      {nextGrantAt !== null && <DateRow label={t('membership.nextGrant')} instant={nextGrantAt} />}
-      {state !== 'active' && <Notice tone={STATE_TONES[state]} message={t(`membership.${state}.message`)} />}
+      <DateRow
+        label={t(`membership.${state}.dateLabel`)}
+        instant={membership.grace_period_end ?? periodEnd}
+      />
+      {nextGrantAt !== null && (
+        <DateRow label={t('membership.nextGrant')} instant={nextGrantAt} />
+      )}
+      {state !== 'active' && (
+        <Notice
+          tone={STATE_TONES[state]}
+          message={t(`membership.${state}.message`)}
+        />
+      )}
     </Card>
   );
 }

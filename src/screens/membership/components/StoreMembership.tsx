@@ -7,7 +7,10 @@ import {usePurchaseFlow} from '../../../hooks/membership/usePurchaseFlow';
 import {useStoreCatalog} from '../../../hooks/membership/useStoreCatalog';
 import {showErrorToast} from '../../../hooks/showErrorToast';
 import type {Me} from '../../../services/api/types';
-import type {BillingService, MembershipPlan} from '../../../services/billing/BillingService';
+import type {
+  BillingService,
+  MembershipPlan,
+} from '../../../services/billing/BillingService';
 import type {PurchaseAction} from '../../../services/billing/purchaseActions';
 import {PLAN_MONTH_COUNTS} from '../../../utils/membershipPlans';
 import {LegalLinks} from './LegalLinks';
@@ -25,7 +28,10 @@ interface StoreMembershipProps {
 }
 
 /** The Membership screen in a build that has a store. */
-export function StoreMembership({billing, me}: StoreMembershipProps): ReactElement {
+export function StoreMembership({
+  billing,
+  me,
+}: StoreMembershipProps): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const catalog = useStoreCatalog(billing);
@@ -34,11 +40,15 @@ export function StoreMembership({billing, me}: StoreMembershipProps): ReactEleme
 
   const isMember = me.membership.has_paid_entitlement;
   const plans = catalog.data?.canMakePayments ? catalog.data.plans : [];
-  const selectedPlan = plans.find(({plan}) => plan === preferredPlan) ?? plans.at(0);
+  const selectedPlan =
+    plans.find(({plan}) => plan === preferredPlan) ?? plans.at(0);
   const unfinishedTokens = catalog.data?.unfinishedPurchaseTokens ?? [];
   const hasUnfinishedPurchase = unfinishedTokens.length > 0;
 
-  function renderActionButton(label: string, action: PurchaseAction): ReactElement {
+  function renderActionButton(
+    label: string,
+    action: PurchaseAction,
+  ): ReactElement {
     const isRestore = action.type === 'restore';
     const isPending = flow.isPending && flow.variables.type === action.type;
     return (
@@ -56,13 +66,19 @@ export function StoreMembership({billing, me}: StoreMembershipProps): ReactEleme
   // An unfinished purchase replaces the buy button, so that the user cannot pay twice.
   function renderPrimaryButton(): ReactElement | null {
     if (hasUnfinishedPurchase) {
-      return renderActionButton(t('membership.unfinished.action'), {type: 'resubmit', purchaseTokens: unfinishedTokens});
+      return renderActionButton(t('membership.unfinished.action'), {
+        type: 'resubmit',
+        purchaseTokens: unfinishedTokens,
+      });
     }
     if (isMember || selectedPlan === undefined) {
       return null;
     }
     const {plan} = selectedPlan;
-    return renderActionButton(t('membership.buy', {months: PLAN_MONTH_COUNTS[plan]}), {type: 'purchase', plan, userId: me.user_id});
+    return renderActionButton(
+      t('membership.buy', {months: PLAN_MONTH_COUNTS[plan]}),
+      {type: 'purchase', plan, userId: me.user_id},
+    );
   }
 
   return (
@@ -70,18 +86,37 @@ export function StoreMembership({billing, me}: StoreMembershipProps): ReactEleme
       membership={me.membership}
       footer={
         <>
-          <PurchaseNotice flow={flow} hasUnfinishedPurchase={hasUnfinishedPurchase} />
+          <PurchaseNotice
+            flow={flow}
+            hasUnfinishedPurchase={hasUnfinishedPurchase}
+          />
           {renderPrimaryButton()}
-          <LegalLinks>{renderActionButton(t('membership.restore'), {type: 'restore'})}</LegalLinks>
+          <LegalLinks>
+            {renderActionButton(t('membership.restore'), {type: 'restore'})}
+          </LegalLinks>
         </>
       }>
       {!isMember && (
-        <PlanOffer catalog={catalog} selectedPlan={selectedPlan} onSelect={setPreferredPlan} isDisabled={flow.isPending || hasUnfinishedPurchase} />
+        <PlanOffer
+          catalog={catalog}
+          selectedPlan={selectedPlan}
+          onSelect={setPreferredPlan}
+          isDisabled={flow.isPending || hasUnfinishedPurchase}
+        />
       )}
       {me.membership.state !== 'none' && (
-        <MemberActions isMember={isMember} onOpenStoreSettings={() => billing.openSubscriptionSettings().catch(showErrorToast)} />
+        <MemberActions
+          isMember={isMember}
+          onOpenStoreSettings={() =>
+            billing.openSubscriptionSettings().catch(showErrorToast)
+          }
+        />
       )}
-      <WelcomeSheet isOpen={flow.data === 'purchased'} onClose={flow.reset} likeBalance={me.like_balance} />
+      <WelcomeSheet
+        isOpen={flow.data === 'purchased'}
+        onClose={flow.reset}
+        likeBalance={me.like_balance}
+      />
     </MembershipFrame>
   );
 }

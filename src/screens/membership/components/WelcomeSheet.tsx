@@ -16,7 +16,11 @@ interface WelcomeSheetProps {
   likeBalance: number;
 }
 
-export function WelcomeSheet({isOpen, onClose, likeBalance}: WelcomeSheetProps): ReactElement {
+export function WelcomeSheet({
+  isOpen,
+  onClose,
+  likeBalance,
+}: WelcomeSheetProps): ReactElement {
   const {t} = useTranslation();
 
   useEffect(() => {
@@ -26,7 +30,12 @@ export function WelcomeSheet({isOpen, onClose, likeBalance}: WelcomeSheetProps):
   }, [isOpen]);
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('membership.welcome.title')} isTitleHidden glow="premium">
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('membership.welcome.title')}
+      isTitleHidden
+      glow="premium">
       <LikeBurst count={LIKES_PER_MONTH} />
       <View className="items-center gap-2 pb-3">
         <Text role="heading" variant="title" className="text-center">
@@ -36,7 +45,11 @@ export function WelcomeSheet({isOpen, onClose, likeBalance}: WelcomeSheetProps):
           {t('membership.welcome.message', {likeCount: LIKES_PER_MONTH})}
         </Text>
         <View>
-          <Tag tone="like" icon="heart" label={t('components.likeBalance', {count: likeBalance})} />
+          <Tag
+            tone="like"
+            icon="heart"
+            label={t('components.likeBalance', {count: likeBalance})}
+          />
         </View>
       </View>
       <Button label={t('membership.welcome.action')} onPress={onClose} />

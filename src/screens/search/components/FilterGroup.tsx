@@ -19,7 +19,12 @@ interface FilterGroupProps {
   children: ReactNode;
 }
 
-export function FilterGroup({name, selectedLabels, isInitiallyExpanded = false, children}: FilterGroupProps): ReactElement {
+export function FilterGroup({
+  name,
+  selectedLabels,
+  isInitiallyExpanded = false,
+  children,
+}: FilterGroupProps): ReactElement {
   const {t} = useTranslation();
   const isMotionReduced = useReducedMotion();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -35,16 +40,28 @@ export function FilterGroup({name, selectedLabels, isInitiallyExpanded = false, 
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
         className="flex-row items-center gap-3 px-4 py-3.5 active:opacity-70">
-        <IconCircle icon={FILTER_GROUP_ICONS[name]} tone={hasSelection ? 'accent' : 'neutral'} size={40} />
+        <IconCircle
+          icon={FILTER_GROUP_ICONS[name]}
+          tone={hasSelection ? 'accent' : 'neutral'}
+          size={40}
+        />
         <View className="flex-1">
           <Text weight="bold">{t(`search.groups.${name}`)}</Text>
-          <Text variant="label" weight={hasSelection ? 'semibold' : 'regular'} color={hasSelection ? 'accent-text' : 'text-muted'} numberOfLines={2}>
-            {hasSelection ? selectedLabels.join(t('search.listSeparator')) : t('search.any')}
+          <Text
+            variant="label"
+            weight={hasSelection ? 'semibold' : 'regular'}
+            color={hasSelection ? 'accent-text' : 'text-muted'}
+            numberOfLines={2}>
+            {hasSelection
+              ? selectedLabels.join(t('search.listSeparator'))
+              : t('search.any')}
           </Text>
         </View>
         <Icon name={isExpanded ? 'up' : 'down'} size={18} color="text-muted" />
       </Pressable>
-      <Collapsible collapsed={!isExpanded} duration={isMotionReduced ? 0 : TRANSITION_DURATION_MS}>
+      <Collapsible
+        collapsed={!isExpanded}
+        duration={isMotionReduced ? 0 : TRANSITION_DURATION_MS}>
         <View aria-hidden={!isExpanded} className="px-4 pb-3">
           {children}
         </View>

@@ -23,9 +23,21 @@ export function LockedSearch(): ReactElement {
   return (
     <ScrollScreen
       header={<StackHeader title={t('search.title')} />}
-      footer={<Button variant="inverse" icon="crown" label={t('search.locked.action')} onPress={openMembership} />}>
+      footer={
+        <Button
+          variant="inverse"
+          icon="crown"
+          label={t('search.locked.action')}
+          onPress={openMembership}
+        />
+      }>
       <Card glow="premium" className="px-4 py-1">
-        <EmptyState isCompact illustration="lockedSearch" title={t('search.locked.title')} message={t('search.locked.message')} />
+        <EmptyState
+          isCompact
+          illustration="lockedSearch"
+          title={t('search.locked.title')}
+          message={t('search.locked.message')}
+        />
       </Card>
       <ListSection>
         {FILTER_GROUP_NAMES.map(name => (

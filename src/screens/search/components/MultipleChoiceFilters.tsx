@@ -23,7 +23,12 @@ interface OptionSectionProps extends SelectionProps {
 }
 
 /** Chips under a checkbox that selects or clears all of them. */
-function OptionSection({title, options, selectedIds, onChange}: OptionSectionProps): ReactElement {
+function OptionSection({
+  title,
+  options,
+  selectedIds,
+  onChange,
+}: OptionSectionProps): ReactElement {
   const optionIds = options.map(({id}) => id);
   const areAllSelected = optionIds.every(id => selectedIds.includes(id));
 
@@ -35,11 +40,19 @@ function OptionSection({title, options, selectedIds, onChange}: OptionSectionPro
         onPress={() => onChange(toggleIds(selectedIds, optionIds))}
         className="min-h-11 flex-row items-center gap-2.5 active:opacity-70">
         <SelectionMark shape="checkbox" isSelected={areAllSelected} />
-        <Text weight="semibold" className="flex-1">{title}</Text>
+        <Text weight="semibold" className="flex-1">
+          {title}
+        </Text>
       </Pressable>
       <View className="flex-row flex-wrap gap-x-2">
         {options.map(({id, label, leading}) => (
-          <Chip key={id} label={label} leading={leading} isSelected={selectedIds.includes(id)} onPress={() => onChange(toggleIds(selectedIds, [id]))} />
+          <Chip
+            key={id}
+            label={label}
+            leading={leading}
+            isSelected={selectedIds.includes(id)}
+            onPress={() => onChange(toggleIds(selectedIds, [id]))}
+          />
         ))}
       </View>
     </View>
@@ -55,7 +68,10 @@ export function PrefectureFilter(selection: SelectionProps): ReactElement {
         <OptionSection
           key={region.id}
           title={region[language]}
-          options={region.prefectures.map(prefecture => ({id: prefecture.code, label: prefecture[language]}))}
+          options={region.prefectures.map(prefecture => ({
+            id: prefecture.code,
+            label: prefecture[language],
+          }))}
           {...selection}
         />
       ))}
@@ -75,7 +91,11 @@ export function ClubFilter(selection: SelectionProps): ReactElement {
           title={t(`components.league.${league}`)}
           options={clubs
             .filter(club => club.league === league)
-            .map(({id, shortName}) => ({id, label: shortName, leading: <ClubBadge clubId={id} size={22} />}))}
+            .map(({id, shortName}) => ({
+              id,
+              label: shortName,
+              leading: <ClubBadge clubId={id} size={22} />,
+            }))}
           {...selection}
         />
       ))}

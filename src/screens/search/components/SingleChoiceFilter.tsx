@@ -11,7 +11,12 @@ interface SingleChoiceFilterProps<Value> {
   onChange: (value: Value | null) => void;
 }
 
-export function SingleChoiceFilter<Value extends string | number>({values, selectedValue, getLabel, onChange}: SingleChoiceFilterProps<Value>): ReactElement {
+export function SingleChoiceFilter<Value extends string | number>({
+  values,
+  selectedValue,
+  getLabel,
+  onChange,
+}: SingleChoiceFilterProps<Value>): ReactElement {
   const {t} = useTranslation();
 
   return (

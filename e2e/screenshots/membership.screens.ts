@@ -1,0 +1,56 @@
+import {
+  captureScreen,
+  expect,
+  getVisibleText,
+  navigateTo,
+  pressButton,
+  restartApp,
+  test,
+} from '../support';
+import {purchasePlan} from '../support/membership';
+
+test('membership', async ({createUser, openApp}) => {
+  const user = await createUser({like_balance: 4});
+  const page = await openApp(user);
+  await navigateTo(page, 'Membership');
+  await captureScreen(page, 'membership-none');
+  await pressButton(page, 'Dev store');
+  await page.getByRole('radio', {name: 'Fails'}).click();
+  await pressButton(page, '3か月プランではじめる');
+  await captureScreen(page, 'membership-failed');
+  await pressButton(page, '3か月プランではじめる');
+  await expect(getVisibleText(page, 'メンバーになりました')).toBeVisible();
+  await captureScreen(page, 'membership-welcome');
+  await pressButton(page, 'はじめる');
+  await captureScreen(page, 'membership-active');
+  for (const event of ['cancel', 'grace', 'expire']) {
+    await user.api.post('/dev/store/events', {event});
+    await restartApp(page);
+    await navigateTo(page, 'Membership');
+    await captureScreen(page, `membership-${event}`);
+  }
+});
+
+test('detailed search', async ({createUser, openApp}) => {
+  const user = await createUser();
+  const page = await openApp(user);
+  await navigateTo(page, 'DetailedSearch');
+  await captureScreen(page, 'search-locked');
+  await purchasePlan(user);
+  await restartApp(page);
+  await navigateTo(page, 'DetailedSearch');
+  await page.getByRole('radio', {name: '7日以内'}).click();
+  await pressButton(page, /^応援球団/);
+  await page.getByRole('checkbox', {name: '阪神'}).click();
+  await page.getByRole('checkbox', {name: '広島', exact: true}).click();
+  await captureScreen(page, 'search-clubs');
+  await pressButton(page, 'この条件でさがす');
+  await captureScreen(page, 'search-results');
+  await pressButton(page, '条件を変える');
+  await page.getByRole('radio', {name: '1時間以内'}).click();
+  await pressButton(page, /^都道府県/);
+  await page.getByRole('checkbox', {name: '秋田県'}).click();
+  await captureScreen(page, 'search-prefectures');
+  await pressButton(page, 'この条件でさがす');
+  await captureScreen(page, 'search-empty');
+});
