@@ -7,7 +7,7 @@ import {Notice} from '../../../components/Notice';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import type {Schemas} from '../../../services/api/types';
-import {formatFullDate, toJstDate} from '../../../utils/dates';
+import {formatFullDate, getJstToday, toJstDate} from '../../../utils/dates';
 import {PLAN_MONTH_COUNTS} from '../../../utils/membershipPlans';
 import {MemberLabel} from './MemberLabel';
 
@@ -38,7 +38,7 @@ export function StatusCard({
   membership,
 }: {
   membership: Schemas['MembershipStatus'];
-}): ReactElement | null {
+}): ReactElement {
   const {t} = useTranslation();
   const {
     state,
@@ -48,14 +48,27 @@ export function StatusCard({
   } = membership;
 
   if (state === 'none' || plan === null || periodEnd === null) {
-    return null;
+    return (
+      <Card className="flex-row flex-wrap items-center justify-between gap-x-3 px-5 py-3">
+        <Text color="text-muted">{t('membership.none.label')}</Text>
+        <Text weight="bold">{t('membership.none.planName')}</Text>
+      </Card>
+    );
   }
   if (state === 'expired') {
+    // A refund ends the membership before `periodEnd`, which is then not its end date.
+    const hasPeriodEnded = toJstDate(periodEnd) <= getJstToday();
     return (
       <Notice
         icon="clock"
         title={t('membership.expired.title')}
-        message={t('membership.expired.message')}
+        message={
+          hasPeriodEnded
+            ? t('membership.expired.datedMessage', {
+                date: formatFullDate(toJstDate(periodEnd), t),
+              })
+            : t('membership.expired.message')
+        }
       />
     );
   }
