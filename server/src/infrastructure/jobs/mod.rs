@@ -4,6 +4,6 @@ mod queue;
 mod scheduled;
 mod workers;
 
-pub use queue::{Job, enqueue_job};
+pub use queue::{Job, enqueue_job, enqueue_jobs};
 pub use scheduled::run_scheduled_jobs;
 pub use workers::run_workers;

@@ -3,7 +3,7 @@
 use std::time::Duration;
 
 use apalis::prelude::{BoxDynError, Data, TaskBuilder};
-use apalis_postgres::queries::push_tasks;
+use apalis_postgres::{PgTask, queries::push_tasks};
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 
@@ -36,27 +36,40 @@ pub(super) struct QueuedJob {
 
 /// The job runs only if the caller's transaction commits.
 pub async fn enqueue_job(connection: &mut PgConnection, job: Job) -> ApiResult<()> {
-    push_job(
-        connection,
-        QueuedJob {
-            job,
-            retry_count: 0,
-        },
-    )
-    .await
+    enqueue_jobs(connection, vec![job]).await
 }
 
-async fn push_job(connection: &mut PgConnection, queued: QueuedJob) -> ApiResult<()> {
-    let payload = serde_json::to_vec(&queued).map_err(ApiError::internal)?;
+/// Like [`enqueue_job`], in one statement however many jobs there are.
+pub async fn enqueue_jobs(connection: &mut PgConnection, jobs: Vec<Job>) -> ApiResult<()> {
+    if jobs.is_empty() {
+        return Ok(());
+    }
+    let queued_jobs = jobs.into_iter().map(|job| QueuedJob {
+        job,
+        retry_count: 0,
+    });
+    push_jobs(connection, queued_jobs.collect()).await
+}
+
+async fn push_jobs(connection: &mut PgConnection, queued_jobs: Vec<QueuedJob>) -> ApiResult<()> {
+    let tasks = queued_jobs
+        .iter()
+        .map(build_task)
+        .collect::<ApiResult<_>>()?;
+    push_tasks(connection, QUEUE_NAME, tasks)
+        .await
+        .map_err(|error| ApiError::unavailable("job queue", error))
+}
+
+fn build_task(queued: &QueuedJob) -> ApiResult<PgTask> {
+    let payload = serde_json::to_vec(queued).map_err(ApiError::internal)?;
     // A user is waiting for a code, so it goes ahead of a backlog of pushes.
     let priority = usize::from(matches!(queued.job, Job::SendCodeMail(_)));
     let mut task = TaskBuilder::new(payload).priority(priority);
     if queued.retry_count > 0 {
         task = task.run_after(Duration::from_secs(1 << queued.retry_count));
     }
-    push_tasks(connection, QUEUE_NAME, vec![task.build()])
-        .await
-        .map_err(|error| ApiError::unavailable("job queue", error))
+    Ok(task.build())
 }
 
 /// apalis refetches a failed task without a delay, so a failure enqueues a delayed copy instead.
@@ -77,7 +90,7 @@ pub(super) async fn handle_job(
         job,
         retry_count: retry_count + 1,
     };
-    Ok(push_job(&mut *state.pool.acquire().await?, retry).await?)
+    Ok(push_jobs(&mut *state.pool.acquire().await?, vec![retry]).await?)
 }
 
 async fn run_job(state: &AppState, job: &Job) -> ApiResult<()> {
