@@ -13,6 +13,7 @@ use super::{
     },
 };
 use crate::{
+    chat::{self, OpenReason},
     error::{ApiError, ApiResult, ErrorCode},
     ledger::lock_users,
     notifications::{Notification, NotificationType, notify_users},
@@ -82,6 +83,60 @@ pub async fn create_application(
         state: ApplicationState::Pending,
         conversation_id: None,
     })
+}
+
+/// Opens a free conversation with the applicant. A repeated request returns the same result.
+pub async fn accept_application(
+    pool: &PgPool,
+    owner_id: Uuid,
+    application_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<Application> {
+    let mut transaction = pool.begin().await?;
+    let locked = lock_application(
+        &mut transaction,
+        owner_id,
+        RecruitmentRole::Owner,
+        application_id,
+    )
+    .await?;
+    if locked.application.state == ApplicationState::Accepted {
+        return Ok(locked.application);
+    }
+    locked.check_pending()?;
+    let recruitment =
+        get_recruitment(&mut transaction, owner_id, locked.recruitment_id, now).await?;
+    recruitment.state.check_open()?;
+    if recruitment
+        .conditions
+        .contains(&RecruitmentCondition::WomenOnly)
+    {
+        check_both_female(&mut transaction, owner_id, locked.applicant_id).await?;
+    }
+
+    let conversation_id = chat::open_free_conversation(
+        &mut transaction,
+        owner_id,
+        locked.applicant_id,
+        OpenReason::Recruitment,
+        now,
+    )
+    .await?;
+    let application = locked
+        .set_state(
+            &mut transaction,
+            ApplicationState::Accepted,
+            Some(conversation_id),
+        )
+        .await?;
+    let notification = Notification {
+        notification_type: NotificationType::Acceptance,
+        actor_id: Some(owner_id),
+        target_id: locked.recruitment_id.to_string(),
+    };
+    notify_users(&mut transaction, &[locked.applicant_id], notification).await?;
+    transaction.commit().await?;
+    Ok(application)
 }
 
 pub async fn decline_application(
@@ -190,6 +245,23 @@ async fn lock_application(
         applicant_id: parties.applicant_id,
         application,
     })
+}
+
+async fn check_both_female(
+    connection: &mut PgConnection,
+    owner_id: Uuid,
+    applicant_id: Uuid,
+) -> ApiResult<()> {
+    let are_both_female = sqlx::query_scalar!(
+        r#"SELECT is_female($1) AND is_female($2) AS "are_both_female!""#,
+        owner_id,
+        applicant_id,
+    );
+    if are_both_female.fetch_one(connection).await? {
+        Ok(())
+    } else {
+        Err(build_women_only_error())
+    }
 }
 
 impl LockedApplication {

@@ -185,3 +185,35 @@ async fn load_page(
     })
 }
 
+/// Finds the members' next game together, or their latest one when none is upcoming.
+pub async fn get_conversation_game(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    conversation_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<ConversationGame> {
+    let mut connection = pool.acquire().await?;
+    let recruitment_id = sqlx::query_scalar!(
+        r#"SELECT (
+               SELECT recruitment.id
+               FROM applications JOIN visible_recruitments($1) recruitment ON recruitment.id = recruitment_id
+               WHERE conversation_id = $2 AND applications.state = 'accepted'
+               ORDER BY date < $3, is_closed_by_postponement, abs(date - $3)
+               LIMIT 1
+           )
+           FROM visible_conversations($1) WHERE id = $2"#,
+        viewer_id,
+        conversation_id,
+        to_jst_date(now),
+    )
+    .fetch_optional(&mut *connection)
+    .await?
+    .ok_or_else(|| ApiError::not_found("conversation"))?;
+    let recruitment = match recruitment_id {
+        Some(id) => load_recruitments(&mut connection, viewer_id, &[id], now)
+            .await?
+            .pop(),
+        None => None,
+    };
+    Ok(ConversationGame { recruitment })
+}

@@ -13,7 +13,7 @@ mod posting;
 mod recruitment;
 mod routes;
 
-pub use applications::create_application;
+pub use applications::{accept_application, create_application};
 pub use maintenance::{
     close_for_postponement, delete_user_data, end_applications_between, list_fixture_user_ids,
     reopen_after_postponement, run_scheduled_job, set_recruitment_hidden, update_fixture_venue,

@@ -24,8 +24,10 @@ pub fn build_router() -> OpenApiRouter<AppState> {
         .routes(routes!(close_recruitment))
         .routes(routes!(set_meeting_note))
         .routes(routes!(list_applications, create_application))
+        .routes(routes!(accept_application))
         .routes(routes!(decline_application))
         .routes(routes!(withdraw_application))
+        .routes(routes!(get_conversation_game))
 }
 
 /// Open recruitments, soonest date first.
@@ -184,6 +186,22 @@ async fn create_application(
     Ok((StatusCode::CREATED, Json(application)))
 }
 
+/// Owner only. Opens a free conversation with the applicant.
+#[utoipa::path(
+    post, path = "/applications/{application_id}/accept", tag = "recruitments",
+    params(("application_id" = Uuid, Path)),
+    responses((status = 200, body = Application)),
+)]
+async fn accept_application(
+    State(state): State<AppState>,
+    viewer: Viewer,
+    Path(application_id): Path<Uuid>,
+) -> ApiResult<Json<Application>> {
+    applications::accept_application(&state.pool, viewer.user_id, application_id, state.now())
+        .await
+        .map(Json)
+}
+
 /// Owner only.
 #[utoipa::path(
     post, path = "/applications/{application_id}/decline", tag = "recruitments",
@@ -216,3 +234,18 @@ async fn withdraw_application(
         .map(Json)
 }
 
+/// The recruitment whose ticket and meeting note head a conversation.
+#[utoipa::path(
+    get, path = "/conversations/{conversation_id}/game", tag = "recruitments",
+    params(("conversation_id" = Uuid, Path)),
+    responses((status = 200, body = ConversationGame)),
+)]
+async fn get_conversation_game(
+    State(state): State<AppState>,
+    viewer: Viewer,
+    Path(conversation_id): Path<Uuid>,
+) -> ApiResult<Json<ConversationGame>> {
+    lists::get_conversation_game(&state.pool, viewer.user_id, conversation_id, state.now())
+        .await
+        .map(Json)
+}

@@ -1,0 +1,219 @@
+use serde_json::{Value, json};
+use sqlx::PgPool;
+use tonaseki::schedule;
+use uuid::Uuid;
+
+use crate::{
+    fixtures::support::{
+        FIXTURE_ID, OTHER_FIXTURE_ID, create_plan, postpone_fixture, start_server_with_fixtures,
+    },
+    recruitments::support::{add_companion, apply_to, create_recruitment},
+    support::{TestServer, TestUser, parse_time},
+};
+
+async fn list_attendee_ids(viewer: &TestUser, game_path: &str) -> Vec<Uuid> {
+    let attendees = viewer.list_items(&format!("{game_path}/attendees")).await;
+    attendees
+        .iter()
+        .map(|item| item["user_id"].as_str().unwrap().parse().unwrap())
+        .collect()
+}
+
+async fn get_fixture_attendees(viewer: &TestUser) -> Value {
+    viewer
+        .get(&format!("/fixtures/{FIXTURE_ID}/attendees"))
+        .await
+        .expect_success()
+}
+
+async fn create_attendee(server: &TestServer, plan_fields: Value) -> TestUser {
+    let user = server.create_user().await;
+    create_plan(&user, plan_fields).await;
+    user
+}
+
+async fn create_friend(server: &TestServer, user: &TestUser) -> TestUser {
+    let friend = server.create_user().await;
+    sqlx::query("INSERT INTO friendships VALUES (least($1, $2), greatest($1, $2), now())")
+        .bind(user.id)
+        .bind(friend.id)
+        .execute(&server.app.pool)
+        .await
+        .unwrap();
+    friend
+}
+
+async fn find_sharing_user_ids(
+    server: &TestServer,
+    viewer: &TestUser,
+    user_ids: &[Uuid],
+) -> Vec<Uuid> {
+    let mut connection = server.app.pool.acquire().await.unwrap();
+    let games =
+        schedule::find_shared_games(&mut connection, viewer.id, user_ids, server.app.now()).await;
+    games.unwrap().into_keys().collect()
+}
+
+#[sqlx::test(migrations = false)]
+async fn acceptance_check_08_same_day_attendance(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    let user_a = create_attendee(&server, json!({})).await;
+    create_attendee(&server, json!({"fixture_id": OTHER_FIXTURE_ID})).await;
+    let user_b = server.create_user().await;
+
+    let plan_path = create_plan(&user_b, json!({})).await;
+
+    assert_eq!(list_attendee_ids(&user_b, &plan_path).await, [user_a.id]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn typed_alias_matches_the_fixture_at_that_venue_both_ways(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    let (typed_user, fixture_user) = (server.create_user().await, server.create_user().await);
+
+    let typed_path = create_plan(&typed_user, json!({"fixture_id": null, "venue": "甲子園"})).await;
+    let fixture_path = create_plan(&fixture_user, json!({})).await;
+
+    assert_eq!(
+        list_attendee_ids(&typed_user, &typed_path).await,
+        [fixture_user.id]
+    );
+    assert_eq!(
+        list_attendee_ids(&fixture_user, &fixture_path).await,
+        [typed_user.id]
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn unlisted_venue_matches_by_lookup_key_on_the_same_date_only(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let same_day =
+        create_attendee(&server, json!({"fixture_id": null, "venue": "ＳＧＬ 尼崎"})).await;
+    create_attendee(
+        &server,
+        json!({"fixture_id": null, "venue": "SGL尼崎", "date": "2027-04-18"}),
+    )
+    .await;
+    let viewer = server.create_user().await;
+
+    let plan_path = create_plan(&viewer, json!({"fixture_id": null, "venue": "sgl尼崎"})).await;
+
+    assert_eq!(list_attendee_ids(&viewer, &plan_path).await, [same_day.id]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn visibility_decides_who_sees_a_plan(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    let stranger = server.create_user().await;
+
+    for (visibility, expected_for_friend) in [("private", 0), ("friends", 1)] {
+        let attendee = create_attendee(&server, json!({"visibility": visibility})).await;
+        let friend = create_friend(&server, &attendee).await;
+
+        assert_eq!(
+            get_fixture_attendees(&friend).await["attendee_count"],
+            expected_for_friend
+        );
+        assert_eq!(get_fixture_attendees(&stranger).await["attendee_count"], 0);
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn seat_area_reaches_only_friends_and_accepted_companions(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    let attendee = create_attendee(&server, json!({"seat_area": "ライト外野"})).await;
+    let friend = create_friend(&server, &attendee).await;
+    let (companion, applicant, stranger) = (
+        server.create_user().await,
+        server.create_user().await,
+        server.create_user().await,
+    );
+    let recruitment_path = create_recruitment(&attendee, json!({})).await;
+    add_companion(&attendee, &companion, &recruitment_path).await;
+    apply_to(&applicant, &recruitment_path).await;
+    let mut connection = server.app.pool.acquire().await.unwrap();
+
+    for (viewer, expected_seat_area) in [
+        (friend, Some("ライト外野")),
+        (companion, Some("ライト外野")),
+        (applicant, None),
+        (stranger, None),
+    ] {
+        let attendees = get_fixture_attendees(&viewer).await;
+        let plans = schedule::list_upcoming_plans(
+            &mut connection,
+            viewer.id,
+            attendee.id,
+            server.app.now(),
+        )
+        .await
+        .unwrap();
+
+        assert_eq!(
+            attendees["items"][0]["seat_area"].as_str(),
+            expected_seat_area
+        );
+        assert_eq!(plans[0].seat_area.as_deref(), expected_seat_area);
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn past_game_lists_no_attendees(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    create_attendee(&server, json!({})).await;
+    let viewer = server.create_user().await;
+
+    server
+        .clock
+        .set_time(parse_time("2027-04-18T00:00:00+09:00"));
+
+    assert_eq!(get_fixture_attendees(&viewer).await["items"], json!([]));
+}
+
+#[sqlx::test(migrations = false)]
+async fn first_page_counts_the_attendees_of_all_pages(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    for _ in 0..22 {
+        create_attendee(&server, json!({})).await;
+    }
+    let viewer = create_attendee(&server, json!({})).await;
+
+    assert_eq!(get_fixture_attendees(&viewer).await["attendee_count"], 22);
+    assert_eq!(
+        list_attendee_ids(&viewer, &format!("/fixtures/{FIXTURE_ID}"))
+            .await
+            .len(),
+        22
+    );
+}
+
+#[sqlx::test(migrations = false)]
+async fn shared_games_omit_other_games_and_private_plans(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    let viewer = create_attendee(&server, json!({})).await;
+    let same_game = create_attendee(&server, json!({"fixture_id": null, "venue": "Koshien"})).await;
+    let other_game = create_attendee(&server, json!({"fixture_id": OTHER_FIXTURE_ID})).await;
+    let private = create_attendee(&server, json!({"visibility": "private"})).await;
+
+    let user_ids =
+        find_sharing_user_ids(&server, &viewer, &[same_game.id, other_game.id, private.id]).await;
+
+    assert_eq!(user_ids, [same_game.id]);
+}
+
+#[sqlx::test(migrations = false)]
+async fn shared_games_omit_a_postponed_game(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    let (viewer, other) = (
+        create_attendee(&server, json!({})).await,
+        create_attendee(&server, json!({})).await,
+    );
+
+    postpone_fixture(&server).await;
+
+    assert!(
+        find_sharing_user_ids(&server, &viewer, &[other.id])
+            .await
+            .is_empty()
+    );
+}
