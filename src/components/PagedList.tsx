@@ -30,6 +30,7 @@ export interface PagedLoadState extends LoadState {
 
 export interface PagedListHandle {
   scrollToTop: () => void;
+  scrollToEnd: () => void;
 }
 
 export interface PagedListProps<Item> {
@@ -128,6 +129,7 @@ export function PagedList<Item>({
   useScrollToTop(listRef);
   useImperativeHandle(ref, () => ({
     scrollToTop: (): void => listRef.current?.scrollToTop({animated: true}),
+    scrollToEnd: (): void => listRef.current?.scrollToEnd({animated: true}),
   }));
 
   function loadNextPage(): void {
