@@ -1,4 +1,5 @@
-import {PendingScreen} from '../PendingScreen';
+import {ChatRoomScreen} from '../../screens/chat/ChatRoomScreen';
+import {ChatsScreen} from '../../screens/chat/ChatsScreen';
 import {Stack} from '../Stack';
 
 declare global {
@@ -9,10 +10,10 @@ declare global {
   }
 }
 
-export const ChatsTab = PendingScreen;
+export const ChatsTab = ChatsScreen;
 
 export const chatScreens = (
   <Stack.Group>
-    <Stack.Screen name="ChatRoom" component={PendingScreen} />
+    <Stack.Screen name="ChatRoom" component={ChatRoomScreen} />
   </Stack.Group>
 );

@@ -1,0 +1,56 @@
+import {
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {api, unwrapResponse} from '../../services/api/client';
+import type {Schemas} from '../../services/api/types';
+import {queryClient} from '../../store/queryClient';
+import {useCursorQuery, type CursorPages} from '../useCursorQuery';
+import {CONVERSATION_LIST_KEY, getConversationKey} from './chatKeys';
+
+export type Conversation = Schemas['Conversation'];
+
+export function useConversationList(): UseInfiniteQueryResult<Conversation[]> {
+  return useCursorQuery<Conversation>({
+    queryKey: CONVERSATION_LIST_KEY,
+    fetchPage: (cursor, signal) =>
+      unwrapResponse(
+        api.GET('/conversations', {params: {query: {cursor}}, signal}),
+      ),
+    getItemId: conversation => conversation.id,
+  });
+}
+
+function findListedConversation(
+  conversationId: string,
+): Conversation | undefined {
+  return queryClient
+    .getQueryData<CursorPages<Conversation>>(CONVERSATION_LIST_KEY)
+    ?.pages.flatMap(page => page.items)
+    .find(conversation => conversation.id === conversationId);
+}
+
+/** Starts from the list's copy, so a room opens at once and without a network. */
+export function getConversationOptions(
+  conversationId: string,
+): UseQueryOptions<Conversation> {
+  return {
+    queryKey: getConversationKey(conversationId),
+    queryFn: ({signal}) =>
+      unwrapResponse(
+        api.GET('/conversations/{conversation_id}', {
+          params: {path: {conversation_id: conversationId}},
+          signal,
+        }),
+      ),
+    initialData: () => findListedConversation(conversationId),
+  };
+}
+
+export function useConversation(
+  conversationId: string,
+): UseQueryResult<Conversation> {
+  return useQuery(getConversationOptions(conversationId));
+}

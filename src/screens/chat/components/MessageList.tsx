@@ -1,0 +1,176 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {
+  useCallback,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  ActivityIndicator,
+  Keyboard,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import {Button} from '../../../components/Button';
+import {ConfirmSheet} from '../../../components/ConfirmSheet';
+import {IconButton} from '../../../components/IconButton';
+import {useThemeColors} from '../../../components/theme/ThemeProvider';
+import type {DisplayUser} from '../../../components/useUserLabels';
+import type {MessageRowData} from '../../../hooks/chat/messageRows';
+import type {OlderHistory} from '../../../hooks/chat/useRoomHistory';
+import {removeQueuedMessages} from '../../../store/chat/messageQueue';
+import {MessageRow} from './MessageRow';
+
+export interface MessageListHandle {
+  scrollToLatest: () => void;
+}
+
+interface MessageListProps {
+  rows: MessageRowData[];
+  partner: DisplayUser;
+  olderHistory: OlderHistory;
+  ref: Ref<MessageListHandle>;
+}
+
+/** Within this fraction of its height from the end, the list follows new messages. */
+const FOLLOW_THRESHOLD = 0.3;
+const VISIBLE_CONTENT_POSITION = {
+  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+const CONTENT_STYLE = {paddingBottom: 8};
+
+function OlderHistoryStatus({
+  hasMore,
+  isError,
+  loadMore,
+}: OlderHistory): ReactElement | null {
+  const {t} = useTranslation();
+  const colors = useThemeColors();
+
+  if (!hasMore) {
+    return null;
+  }
+  return (
+    <View className="min-h-14 items-center justify-end px-gutter">
+      {isError ? (
+        <Button
+          variant="muted"
+          size="small"
+          icon="refresh"
+          label={t('chat.room.loadOlder')}
+          onPress={loadMore}
+        />
+      ) : (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={colors['text-muted']}
+          className="py-3"
+        />
+      )}
+    </View>
+  );
+}
+
+export function MessageList({
+  rows,
+  partner,
+  olderHistory,
+  ref,
+}: MessageListProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const listRef = useRef<FlashListRef<MessageRowData>>(null);
+  const [initialIndex] = useState(rows.length - 1);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [deletionClientId, setDeletionClientId] = useState<string | null>(null);
+  const {user_id: userId, nickname} = partner;
+
+  function scrollToLatest(): void {
+    listRef.current?.scrollToEnd({animated: false});
+  }
+
+  useImperativeHandle(ref, () => ({scrollToLatest}));
+
+  const openSafetyMenu = useCallback(
+    (messageId: string): void => {
+      Keyboard.dismiss();
+      navigation.navigate('SafetyMenu', {
+        targetType: 'message',
+        targetId: messageId,
+        userId,
+        nickname,
+      });
+    },
+    [navigation, userId, nickname],
+  );
+
+  function trackScrollPosition({
+    nativeEvent: {contentOffset, contentSize, layoutMeasurement},
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const distanceToEnd =
+      contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsFollowing(
+      distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD,
+    );
+  }
+
+  function deleteMessage(): void {
+    if (deletionClientId !== null) {
+      removeQueuedMessages([deletionClientId]);
+    }
+    setDeletionClientId(null);
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        testID="message-list"
+        data={rows}
+        keyExtractor={row => row.id}
+        getItemType={row => (row.status === 'received' ? 'received' : 'own')}
+        renderItem={({item}) => (
+          <MessageRow
+            {...item}
+            partner={partner}
+            onOpenSafetyMenu={openSafetyMenu}
+            onDelete={setDeletionClientId}
+          />
+        )}
+        initialScrollIndex={initialIndex}
+        maintainVisibleContentPosition={VISIBLE_CONTENT_POSITION}
+        onStartReached={olderHistory.loadMore}
+        onStartReachedThreshold={0.5}
+        onScroll={trackScrollPosition}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_STYLE}
+        ListHeaderComponent={<OlderHistoryStatus {...olderHistory} />}
+      />
+      {!isFollowing && (
+        <IconButton
+          icon="down"
+          variant="inverse"
+          label={t('chat.room.scrollToLatest')}
+          onPress={scrollToLatest}
+          className="absolute bottom-2 right-6"
+        />
+      )}
+      <ConfirmSheet
+        isOpen={deletionClientId !== null}
+        onClose={() => setDeletionClientId(null)}
+        isDestructive
+        icon="trash"
+        title={t('chat.message.deleteTitle')}
+        message={t('chat.message.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={deleteMessage}
+      />
+    </View>
+  );
+}
