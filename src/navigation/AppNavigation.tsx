@@ -7,10 +7,12 @@ import {
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {Host} from 'react-native-portalize';
+import {ClubsContext} from '../components/ClubsContext';
 import {
   useThemeColors,
   useThemeScheme,
 } from '../components/theme/ThemeProvider';
+import {useClubRecords} from '../hooks/games/useReferenceData';
 import {linking} from './linking';
 import {navigationRef} from './navigationRef';
 import {RootNavigator} from './RootNavigator';
@@ -30,6 +32,7 @@ export function AppNavigation({
   children?: ReactNode;
 }): ReactElement {
   const theme = useNavigationTheme();
+  const clubRecords = useClubRecords();
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -37,10 +40,12 @@ export function AppNavigation({
       linking={linking}
       documentTitle={{enabled: false}}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-      <Host>
-        <RootNavigator />
-        {children}
-      </Host>
+      <ClubsContext.Provider value={clubRecords}>
+        <Host>
+          <RootNavigator />
+          {children}
+        </Host>
+      </ClubsContext.Provider>
     </NavigationContainer>
   );
 }
