@@ -2,7 +2,7 @@ use std::io::Cursor;
 
 use chrono::TimeDelta;
 use image::{
-    ImageDecoder, ImageEncoder, ImageFormat, Rgb, RgbImage,
+    ImageDecoder, ImageEncoder, Rgb, RgbImage,
     codecs::jpeg::{JpegDecoder, JpegEncoder},
 };
 use reqwest::Method;
@@ -11,7 +11,7 @@ use sqlx::PgPool;
 
 use crate::{
     profiles::save_profile,
-    support::{TestServer, wait_until},
+    support::{TestServer, encode_black_jpeg, wait_until},
 };
 
 /// A big-endian TIFF block: Orientation 6 (rotate 90° clockwise) and a GPS directory with GPSLatitudeRef.
@@ -26,14 +26,6 @@ const EXIF_WITH_ORIENTATION_6_AND_GPS: [u8; 56] = [
     0, 1, 0, 2, 0, 0, 0, 2, b'N', 0, 0, 0,
     0, 0, 0, 0,
 ];
-
-fn encode_black_jpeg(width: u32, height: u32) -> Vec<u8> {
-    let mut jpeg = Cursor::new(Vec::new());
-    RgbImage::new(width, height)
-        .write_to(&mut jpeg, ImageFormat::Jpeg)
-        .unwrap();
-    jpeg.into_inner()
-}
 
 /// 64x32 as stored, white on the left: upright, it is 32x64 and white at the top.
 fn encode_rotated_jpeg() -> Vec<u8> {

@@ -72,11 +72,7 @@ impl ApiClient {
 
     /// Uploads a small valid JPEG and returns `{id, url, thumbnail_url}`.
     pub async fn upload_sample_photo(&self) -> Value {
-        let mut jpeg = std::io::Cursor::new(Vec::new());
-        image::RgbImage::new(16, 16)
-            .write_to(&mut jpeg, image::ImageFormat::Jpeg)
-            .unwrap();
-        self.post_photo(jpeg.into_inner()).await.expect_success()
+        self.post_photo(super::build_sample_jpeg()).await.expect_success()
     }
 
     /// The items of every page of a list.

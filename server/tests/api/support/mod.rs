@@ -41,3 +41,13 @@ pub fn find_code(body: &str) -> Option<String> {
     let code = regex::Regex::new(r"\d{6}").unwrap().find(body)?;
     Some(code.as_str().to_owned())
 }
+
+pub fn build_sample_jpeg() -> Vec<u8> {
+    encode_black_jpeg(16, 16)
+}
+
+pub fn encode_black_jpeg(width: u32, height: u32) -> Vec<u8> {
+    let mut jpeg = std::io::Cursor::new(Vec::new());
+    image::RgbImage::new(width, height).write_to(&mut jpeg, image::ImageFormat::Jpeg).unwrap();
+    jpeg.into_inner()
+}
