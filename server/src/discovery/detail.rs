@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::results::DiscoveredUser;
 use crate::{
-    auth::Viewer,
+    chat::{self, MessageTerms},
     error::{ApiError, ApiResult},
     likes::{self, Relationship},
     photos::Photo,
@@ -22,17 +22,18 @@ pub(super) struct UserDetail {
     photos: Vec<Photo>,
     #[serde(flatten)]
     relationship: Relationship,
+    #[serde(flatten)]
+    message_terms: MessageTerms,
     /// The upcoming plans that the viewer may see, soonest first.
     attendance_plans: Vec<VisiblePlan>,
 }
 
 pub(super) async fn load_user_detail(
     state: &AppState,
-    viewer: Viewer,
+    viewer_id: Uuid,
     user_id: Uuid,
 ) -> ApiResult<UserDetail> {
     let now = state.now();
-    let viewer_id = viewer.user_id;
     let mut connection = state.pool.acquire().await?;
     let profile = sqlx::query!(
         r#"SELECT build_user_summary(profile, $3) AS "user!: UserSummary", bio AS "bio!",
@@ -65,6 +66,7 @@ pub(super) async fn load_user_detail(
         favourite_player: profile.favourite_player,
         photos: profile.photo_ids.into_iter().map(Photo::from).collect(),
         relationship: likes::get_relationship(&mut connection, viewer_id, user_id).await?,
+        message_terms: chat::get_message_terms(&mut connection, viewer_id, user_id, now).await?,
         attendance_plans: schedule::list_upcoming_plans(&mut connection, viewer_id, user_id, now)
             .await?,
     })

@@ -64,5 +64,7 @@ async fn get_user(
     viewer: Viewer,
     Path(user_id): Path<Uuid>,
 ) -> ApiResult<Json<UserDetail>> {
-    Ok(Json(load_user_detail(&state, viewer, user_id).await?))
+    Ok(Json(
+        load_user_detail(&state, viewer.user_id, user_id).await?,
+    ))
 }

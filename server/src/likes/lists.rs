@@ -128,6 +128,11 @@ pub(super) async fn load_new_friends(
            FROM friendships friendship
            JOIN visible_profiles($1) profile ON user_id = CASE WHEN user_a = $1 THEN user_b ELSE user_a END
            WHERE $1 IN (user_a, user_b) AND (friendship.created_at, user_id) < ($3, $4)
+             AND NOT EXISTS (
+                 SELECT FROM conversations
+                 WHERE user_a = friendship.user_a AND user_b = friendship.user_b
+                   AND last_sequence_number > 0
+             )
            ORDER BY friendship.created_at DESC, user_id DESC
            LIMIT $5"#,
         viewer_id,

@@ -63,9 +63,10 @@ pub async fn send_like(
             sender_id,
         )
         .await?;
+        // The sender's other devices get no notification that would refresh their lists.
+        let event = Event::StateChanged(vec![Resource::Likes]);
+        publish_event(&mut transaction, &[sender_id], &event).await?;
     }
-    let event = Event::StateChanged(vec![Resource::Me, Resource::Likes]);
-    publish_event(&mut transaction, &[sender_id, recipient_id], &event).await?;
     transaction.commit().await?;
     Ok(LikeResult {
         is_friend,

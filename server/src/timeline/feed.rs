@@ -78,6 +78,9 @@ impl From<PostRow> for Post {
 pub(super) struct FeedFilter {
     /// The topic club.
     club_id: Option<i16>,
+    /// Starts the first page at this time, inclusive, so that a client can reload the posts it
+    /// shows without receiving newer ones.
+    created_until: Option<DateTime<Utc>>,
 }
 
 pub(super) async fn load_feed_page(
@@ -93,7 +96,10 @@ pub(super) async fn load_feed_page(
             .map(|club_id| check_range(club_id, CLUB_IDS))
             .transpose(),
     )?;
-    let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
+    let start = filter.created_until.map_or(Keyset::MAX, |time| {
+        Keyset::new(time.max(Keyset::MIN.timestamp), Uuid::max())
+    });
+    let before = pager.decode_cursor()?.unwrap_or(start);
     // One statement per index: `$6 IS NULL OR club_id = $6` could not use the club's in a cached plan.
     let rows = match club_id {
         None => sqlx::query_as!(

@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::insert_block;
 use crate::{
-    likes::send_like,
+    likes::{make_friends, send_like},
     support::{TestServer, TestUser},
 };
 
@@ -84,4 +84,16 @@ async fn blocker_and_unknown_user_give_the_same_error(pool: PgPool) {
         .expect_error(404, "not_found");
 
     assert_eq!(blocker_error, unknown_error);
+}
+
+#[sqlx::test(migrations = false)]
+async fn message_cost_drops_to_zero_between_friends(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let viewer = server.create_user_with(json!({"like_balance": 1})).await;
+    let user = server.create_user_with(json!({"like_balance": 1})).await;
+    assert_eq!(get_detail(&viewer, &user).await["message_cost"], 3);
+
+    make_friends(&viewer, &user).await;
+
+    assert_eq!(get_detail(&viewer, &user).await["message_cost"], 0);
 }

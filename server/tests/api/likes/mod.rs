@@ -5,8 +5,9 @@ use tonaseki::likes;
 use uuid::Uuid;
 
 use crate::{
+    chat::support::{open_conversation, post_message},
     discovery::{insert_block, list_user_ids},
-    support::{ApiResponse, TestServer, TestUser},
+    support::{ApiResponse, TestServer, TestUser, socket::TestSocket},
 };
 
 pub async fn send_like(sender: &TestUser, recipient: &TestUser) -> ApiResponse {
@@ -208,4 +209,35 @@ async fn ended_friendship_needs_two_new_likes(pool: PgPool) {
         send_like(&second, &first).await.expect_success()["is_friend"],
         true
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn friendship_notifies_both_users(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let (first, second) = create_pair(&server).await;
+    let mut first_socket = TestSocket::connect(&first).await;
+    let mut second_socket = TestSocket::connect(&second).await;
+
+    make_friends(&first, &second).await;
+
+    let like_frame = second_socket.receive_frame_of_type("notification").await;
+    assert_eq!(like_frame["notification_type"], "like");
+    for (socket, friend) in [(&mut first_socket, &second), (&mut second_socket, &first)] {
+        let frame = socket.receive_frame_of_type("notification").await;
+        assert_eq!(frame["notification_type"], "new_friend");
+        assert_eq!(frame["target_id"], json!(friend.id));
+    }
+}
+
+#[sqlx::test(migrations = false)]
+async fn friend_is_new_until_the_first_message(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let (first, second) = create_pair(&server).await;
+    make_friends(&first, &second).await;
+    let conversation_id = open_conversation(&first, &second).await;
+    assert_eq!(list_user_ids(&second, "/friends/new").await, [first.id]);
+
+    post_message(&first, &conversation_id, "はじめまして").await;
+
+    assert!(second.list_items("/friends/new").await.is_empty());
 }

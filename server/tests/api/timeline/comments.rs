@@ -5,7 +5,10 @@ use tonaseki::{auth, timeline};
 use uuid::Uuid;
 
 use super::{create_comment, create_post, get_id, list_ids};
-use crate::{discovery::insert_block, support::TestServer};
+use crate::{
+    discovery::insert_block,
+    support::{TestServer, socket::TestSocket},
+};
 
 #[sqlx::test(migrations = false)]
 async fn comments_page_oldest_first(pool: PgPool) {
@@ -111,4 +114,20 @@ async fn another_users_comment_cannot_be_deleted(pool: PgPool) {
         list_ids(&author, &format!("/posts/{post_id}/comments")).await,
         [comment_id]
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn only_another_users_comment_notifies_the_author(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let (author, commenter) = (server.create_user().await, server.create_user().await);
+    let post_id = create_post(&author).await;
+    let mut socket = TestSocket::connect(&author).await;
+
+    create_comment(&author, post_id).await;
+    create_comment(&commenter, post_id).await;
+
+    let frame = socket.receive_frame_of_type("notification").await;
+    assert_eq!(frame["notification_type"], "comment");
+    assert_eq!(frame["actor_id"], json!(commenter.id));
+    assert_eq!(frame["target_id"], json!(post_id));
 }

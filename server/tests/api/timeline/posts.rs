@@ -267,3 +267,25 @@ async fn posts_and_comments_share_a_rate_limit(pool: PgPool) {
             >= 1
     );
 }
+
+#[sqlx::test(migrations = false)]
+async fn created_until_omits_newer_posts(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let author = server.create_user().await;
+    let older_id = create_post(&author).await;
+    let newest_shown = author
+        .post("/posts", json!({"body": "先頭"}))
+        .await
+        .expect_success();
+    create_post(&author).await;
+
+    let path = format!(
+        "/posts?created_until={}",
+        newest_shown["created_at"].as_str().unwrap()
+    );
+
+    assert_eq!(
+        list_ids(&author, &path).await,
+        [get_id(&newest_shown), older_id]
+    );
+}
