@@ -15,7 +15,7 @@ import {
   getMonthlyPrice,
   getSavingPercent,
   PLAN_MONTH_COUNTS,
-} from '../../../utils/membershipPlans';
+} from '../../../services/billing/plans';
 
 const GRID_CLASS_NAME = 'flex-row flex-wrap gap-3';
 const CELL_CLASS_NAME = 'grow basis-[40%] rounded-card';

@@ -9,7 +9,7 @@ import type {
   MembershipPlan,
   StorePlan,
 } from '../../../services/billing/BillingService';
-import {formatPrice, PLAN_MONTH_COUNTS} from '../../../utils/membershipPlans';
+import {formatPrice, PLAN_MONTH_COUNTS} from '../../../services/billing/plans';
 import {PlanGrid, PlanGridSkeleton} from './PlanGrid';
 
 interface PlanOfferProps {

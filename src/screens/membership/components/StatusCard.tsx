@@ -8,7 +8,7 @@ import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import type {Schemas} from '../../../services/api/types';
 import {formatFullDate, getJstToday, toJstDate} from '../../../utils/dates';
-import {PLAN_MONTH_COUNTS} from '../../../utils/membershipPlans';
+import {PLAN_MONTH_COUNTS} from '../../../services/billing/plans';
 import {MemberLabel} from './MemberLabel';
 
 const STATE_TONES = {

@@ -12,7 +12,7 @@ import type {
   MembershipPlan,
 } from '../../../services/billing/BillingService';
 import type {PurchaseAction} from '../../../services/billing/purchaseActions';
-import {PLAN_MONTH_COUNTS} from '../../../utils/membershipPlans';
+import {PLAN_MONTH_COUNTS} from '../../../services/billing/plans';
 import {LegalLinks} from './LegalLinks';
 import {MemberActions} from './MemberActions';
 import {MembershipFrame} from './MembershipFrame';

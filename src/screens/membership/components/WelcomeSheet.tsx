@@ -7,7 +7,7 @@ import {Button} from '../../../components/Button';
 import {Sheet} from '../../../components/Sheet';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
-import {LIKES_PER_MONTH} from '../../../utils/membershipPlans';
+import {LIKES_PER_MONTH} from '../../../services/billing/plans';
 import {LikeBurst} from './LikeBurst';
 
 interface WelcomeSheetProps {

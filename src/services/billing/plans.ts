@@ -1,7 +1,7 @@
 import type {
   MembershipPlan,
   StorePlan,
-} from '../services/billing/BillingService';
+} from './BillingService';
 
 export const LIKES_PER_MONTH = 30;
 
