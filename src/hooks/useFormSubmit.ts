@@ -5,6 +5,7 @@ import {applyFieldErrors} from '../services/api/errorMessages';
 export interface FormSubmit {
   submitForm: () => Promise<void>;
   isPending: boolean;
+  hasFieldError: boolean;
   /** The last failure, unless it is shown at a field. */
   formError: unknown;
 }
@@ -36,5 +37,10 @@ export function useFormSubmit<Values extends FieldValues>(
     isSendingRef.current = false;
   }
 
-  return {submitForm, isPending: form.formState.isSubmitting, formError};
+  return {
+    submitForm,
+    isPending: form.formState.isSubmitting,
+    hasFieldError: Object.keys(form.formState.errors).length > 0,
+    formError,
+  };
 }

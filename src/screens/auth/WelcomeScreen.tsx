@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StatusBar, View} from 'react-native';
+import {ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Ballpark} from '../../components/artwork/Ballpark';
 import {Button} from '../../components/Button';
@@ -13,6 +13,8 @@ import {usePreferencesStore} from '../../store/preferences';
 import {useSessionStore} from '../../store/session';
 import type {ScreenProps} from '../../utils/navigation';
 import {LegalLinks} from './components/LegalLinks';
+
+const MIN_WIDTH_FOR_DISPLAY_TITLE = 360;
 
 function LanguageButton(): ReactElement {
   const {t} = useTranslation();
@@ -34,6 +36,7 @@ export function WelcomeScreen({
 }: ScreenProps<'Welcome'>): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const {width} = useWindowDimensions();
   const isFocused = useIsFocused();
   const hasExpired = useSessionStore(state => state.hasExpired);
 
@@ -55,7 +58,9 @@ export function WelcomeScreen({
             </Text>
             <LanguageButton />
           </View>
-          <Text role="heading" variant="display">
+          <Text
+            role="heading"
+            variant={width < MIN_WIDTH_FOR_DISPLAY_TITLE ? 'title' : 'display'}>
             {t('auth.welcome.title')}
           </Text>
           {hasExpired ? (

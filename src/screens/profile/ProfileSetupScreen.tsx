@@ -7,6 +7,7 @@ import {FormScreen} from '../../components/FormScreen';
 import {useProfileForm} from '../../hooks/profile/useProfileForm';
 import {useProfileDraftStore} from '../../store/profileDraft';
 import {FormHeading} from '../shared/FormHeading';
+import {InvalidFieldsHint} from '../shared/InvalidFieldsHint';
 import {BasicFields} from './components/BasicFields';
 import {BioField} from './components/BioField';
 import {ClubGridField} from './components/ClubFields';
@@ -31,6 +32,7 @@ export function ProfileSetupScreen(): ReactElement {
   const {t} = useTranslation();
   const profileForm = useProfileForm(useProfileDraftStore.getState());
   const {form, photoUploads} = profileForm;
+  const {errors} = form.formState;
   const [stepIndex, setStepIndex] = useState(0);
   const [isLeaving, setIsLeaving] = useState(false);
   const step = STEPS[stepIndex];
@@ -88,11 +90,16 @@ export function ProfileSetupScreen(): ReactElement {
               profileForm={profileForm}
             />
           ) : (
-            <Button
-              variant="inverse"
-              label={t('common.next')}
-              onPress={advanceStep}
-            />
+            <>
+              {step.fieldNames.some(name => name in errors) && (
+                <InvalidFieldsHint />
+              )}
+              <Button
+                variant="inverse"
+                label={t('common.next')}
+                onPress={advanceStep}
+              />
+            </>
           )
         }>
         <FormHeading title={t(`profile.setup.${step.name}`)} />

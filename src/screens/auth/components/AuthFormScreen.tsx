@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Button} from '../../../components/Button';
 import {FormScreen} from '../../../components/FormScreen';
 import {IconCircle} from '../../../components/IconCircle';
@@ -7,6 +8,9 @@ import type {IconName} from '../../../constants/icons';
 import type {FormSubmit} from '../../../hooks/useFormSubmit';
 import {FormErrorNotice} from '../../shared/FormErrorNotice';
 import {FormHeading} from '../../shared/FormHeading';
+import {InvalidFieldsHint} from '../../shared/InvalidFieldsHint';
+
+const MIN_HEIGHT_FOR_ICON = 700;
 
 interface AuthFormScreenProps {
   /** Shown above `title` on a form that is short enough to have room for it. */
@@ -29,11 +33,13 @@ export function AuthFormScreen({
   errorNotice,
   children,
 }: AuthFormScreenProps): ReactElement {
+  const {height} = useWindowDimensions();
   return (
     <FormScreen
       header={<StackHeader />}
       footer={
         <>
+          {submission.hasFieldError && <InvalidFieldsHint />}
           {errorNotice || <FormErrorNotice error={submission.formError} />}
           <Button
             label={submitLabel}
@@ -42,7 +48,9 @@ export function AuthFormScreen({
           />
         </>
       }>
-      {icon && <IconCircle icon={icon} tone="accent" size={64} />}
+      {icon && height >= MIN_HEIGHT_FOR_ICON && (
+        <IconCircle icon={icon} tone="accent" size={64} />
+      )}
       <FormHeading title={title} description={description} />
       {children}
     </FormScreen>
