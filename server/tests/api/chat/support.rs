@@ -40,3 +40,33 @@ pub async fn list_message_bodies(user: &TestUser, conversation_id: &str) -> Vec<
     let messages = user.list_items(&format!("/conversations/{conversation_id}/messages?after_sequence_number=0")).await;
     messages.into_iter().map(|mut message| message["body"].take()).collect()
 }
+
+pub async fn get_conversation(user: &TestUser, conversation_id: &str) -> Value {
+    user.get(&format!("/conversations/{conversation_id}")).await.expect_success()
+}
+
+/// Returns the read marker.
+pub async fn mark_read(user: &TestUser, conversation_id: &str, sequence_number: i64) -> Value {
+    let path = format!("/conversations/{conversation_id}/read");
+    user.post(&path, json!({"sequence_number": sequence_number})).await.expect_success()
+}
+
+pub async fn get_unread_count(user: &TestUser) -> i64 {
+    user.get("/me").await.expect_success()["unread_message_count"].as_i64().unwrap()
+}
+
+/// The same user with a second session, served by `server`.
+pub async fn create_second_session(server: &TestServer, user: &TestUser) -> TestUser {
+    let mut connection = server.app.pool.acquire().await.unwrap();
+    let session = tonaseki::auth::create_session(&mut connection, user.id, server.app.now()).await.unwrap();
+    TestUser { client: server.client.with_token(&session.token), ..user.clone() }
+}
+
+pub async fn suspend_user(server: &TestServer, user: &TestUser) {
+    let mut connection = server.app.pool.acquire().await.unwrap();
+    tonaseki::auth::suspend_user(&mut connection, user.id, "spam").await.unwrap();
+}
+
+pub async fn block_user(blocker: &TestUser, blocked: &TestUser) {
+    blocker.post("/blocks", json!({"user_id": blocked.id})).await.expect_success();
+}

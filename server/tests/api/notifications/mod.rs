@@ -1,1 +1,3 @@
+mod in_app;
+mod push;
 pub mod support;
