@@ -12,7 +12,7 @@ use crate::{
     error::{ApiError, ApiResult},
     infrastructure::{
         events::{AddressedEvent, Event, publish_events},
-        jobs::{Job, enqueue_job},
+        jobs::{Job, enqueue_jobs},
         push::{DevicePlatform, DeviceToken, PushOutcome},
     },
     state::AppState,
@@ -65,10 +65,7 @@ pub async fn notify_users(connection: &mut PgConnection, recipient_ids: &[Uuid],
 
 /// The jobs run only if the caller's transaction commits.
 pub async fn enqueue_pushes(connection: &mut PgConnection, pushes: Vec<PushJob>) -> ApiResult<()> {
-    for push in pushes {
-        enqueue_job(connection, Job::SendPush(push)).await?;
-    }
-    Ok(())
+    enqueue_jobs(connection, pushes.into_iter().map(Job::SendPush).collect()).await
 }
 
 /// Checks the recipient again, because a sign-out, block or suspension can precede a queued job.
