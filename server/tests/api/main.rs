@@ -1,5 +1,6 @@
 //! HTTP and WebSocket tests on PostgreSQL. One binary, so that the server links once.
 
+mod access;
 mod account;
 mod adapters;
 mod auth;

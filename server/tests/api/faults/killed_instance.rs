@@ -26,12 +26,23 @@ struct Chat {
 }
 
 /// Resends with the same `client_id` until an ack arrives, as the app's queue does.
-async fn send_until_acked(instance: &watch::Receiver<ApiClient>, sender: &TestUser, conversation_id: &str, body: &Value) -> Value {
+async fn send_until_acked(
+    instance: &watch::Receiver<ApiClient>,
+    sender: &TestUser,
+    conversation_id: &str,
+    body: &Value,
+) -> Value {
     let path = format!("/conversations/{conversation_id}/messages");
     let message = json!({"client_id": Uuid::new_v4(), "body": body});
     loop {
-        let client = instance.borrow().with_token(sender.token.as_deref().unwrap());
-        if let Ok(response) = client.build_request(Method::POST, &path).json(&message).send().await
+        let client = instance
+            .borrow()
+            .with_token(sender.token.as_deref().unwrap());
+        if let Ok(response) = client
+            .build_request(Method::POST, &path)
+            .json(&message)
+            .send()
+            .await
             && response.status().is_success()
             && let Ok(ack) = response.json().await
         {
@@ -41,18 +52,32 @@ async fn send_until_acked(instance: &watch::Receiver<ApiClient>, sender: &TestUs
     }
 }
 
-async fn exchange_messages(mut chat: Chat, instance: &watch::Receiver<ApiClient>, ack_count: &watch::Sender<usize>) {
-    let expected_bodies: Vec<Value> = (1..=MESSAGES_PER_CONVERSATION).map(|number| json!(number.to_string())).collect();
+async fn exchange_messages(
+    mut chat: Chat,
+    instance: &watch::Receiver<ApiClient>,
+    ack_count: &watch::Sender<usize>,
+) {
+    let expected_bodies: Vec<Value> = (1..=MESSAGES_PER_CONVERSATION)
+        .map(|number| json!(number.to_string()))
+        .collect();
     for (index, body) in expected_bodies.iter().enumerate() {
         let ack = send_until_acked(instance, &chat.sender, &chat.id, body).await;
         ack_count.send_modify(|count| *count += 1);
         assert_eq!(ack["sequence_number"], index + 1);
 
-        let delivered = chat.recipient_socket.receive_frame_of_type("message.new").await;
+        let delivered = chat
+            .recipient_socket
+            .receive_frame_of_type("message.new")
+            .await;
         assert_eq!((&delivered["id"], &delivered["body"]), (&ack["id"], body));
-        chat.recipient_socket.send_frame(&json!({"type": "ping"})).await;
+        chat.recipient_socket
+            .send_frame(&json!({"type": "ping"}))
+            .await;
     }
-    assert_eq!(list_message_bodies(&chat.recipient, &chat.id).await, expected_bodies);
+    assert_eq!(
+        list_message_bodies(&chat.recipient, &chat.id).await,
+        expected_bodies
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -67,21 +92,34 @@ async fn every_acked_message_is_stored_once_and_delivered_in_order_across_sigkil
         let recipient = deployment.create_user(&recipient_instance).await;
         let id = open_conversation(&sender, &recipient).await;
         let recipient_socket = TestSocket::connect(&recipient).await;
-        chats.push(Chat { id, sender, recipient, recipient_socket });
+        chats.push(Chat {
+            id,
+            sender,
+            recipient,
+            recipient_socket,
+        });
     }
     let (current_client, client_receiver) = watch::channel(sender_instance.client.clone());
     let (ack_count, mut ack_count_receiver) = watch::channel(0);
 
     let kill_repeatedly = async {
         for kill_number in 1..=KILL_COUNT {
-            ack_count_receiver.wait_for(|count| *count >= kill_number * ACKS_BETWEEN_KILLS).await.unwrap();
+            ack_count_receiver
+                .wait_for(|count| *count >= kill_number * ACKS_BETWEEN_KILLS)
+                .await
+                .unwrap();
             sender_instance.process.kill().await.unwrap();
             sender_instance = deployment.start_instance().await;
             current_client.send_replace(sender_instance.client.clone());
         }
     };
-    let exchanges = chats.into_iter().map(|chat| exchange_messages(chat, &client_receiver, &ack_count));
+    let exchanges = chats
+        .into_iter()
+        .map(|chat| exchange_messages(chat, &client_receiver, &ack_count));
     tokio::join!(join_all(exchanges), kill_repeatedly);
 
-    assert_eq!(*ack_count.borrow(), CONVERSATION_COUNT * MESSAGES_PER_CONVERSATION);
+    assert_eq!(
+        *ack_count.borrow(),
+        CONVERSATION_COUNT * MESSAGES_PER_CONVERSATION
+    );
 }

@@ -11,11 +11,18 @@ use crate::support::TestServer;
 
 /// Sends `partial_request`, then reads until the server closes the connection.
 async fn read_until_closed(server: &TestServer, partial_request: &str) -> String {
-    let mut stream = TcpStream::connect(server.client.base_url.trim_start_matches("http://")).await.unwrap();
+    let mut stream = TcpStream::connect(server.client.base_url.trim_start_matches("http://"))
+        .await
+        .unwrap();
     stream.write_all(partial_request.as_bytes()).await.unwrap();
     let mut response = String::new();
-    let read = timeout(Duration::from_secs(120), stream.read_to_string(&mut response));
-    read.await.expect("server kept the connection open").unwrap();
+    let read = timeout(
+        Duration::from_secs(120),
+        stream.read_to_string(&mut response),
+    );
+    read.await
+        .expect("server kept the connection open")
+        .unwrap();
     response
 }
 

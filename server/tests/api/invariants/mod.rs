@@ -44,8 +44,14 @@ struct Actor {
 async fn create_actor(server: &TestServer) -> Actor {
     let user = server.create_user_with(json!({"like_balance": 6})).await;
     let recruitment = json!({"date": "2027-04-17", "venue": "甲子園", "capacity": 1, "conditions": [], "note": "募集"});
-    let recruitment = user.post("/recruitments", recruitment).await.expect_success();
-    Actor { user, recruitment_id: recruitment["id"].as_str().unwrap().to_owned() }
+    let recruitment = user
+        .post("/recruitments", recruitment)
+        .await
+        .expect_success();
+    Actor {
+        user,
+        recruitment_id: recruitment["id"].as_str().unwrap().to_owned(),
+    }
 }
 
 /// `percentile` is 0 to 99 and selects the action.
@@ -56,7 +62,9 @@ async fn perform_action(percentile: u32, actor: &Actor, target: &Actor) -> ApiRe
         0..30 => user.post("/likes", target_body).await,
         30..50 => user.post("/conversations", target_body).await,
         50..56 => {
-            let purchase = user.post("/dev/store/purchases", json!({"plan": "m1"})).await;
+            let purchase = user
+                .post("/dev/store/purchases", json!({"plan": "m1"}))
+                .await;
             if !purchase.is_success() {
                 return purchase;
             }
@@ -66,7 +74,12 @@ async fn perform_action(percentile: u32, actor: &Actor, target: &Actor) -> ApiRe
             let path = format!("/recruitments/{}/applications", target.recruitment_id);
             let application = user.post(&path, Value::Null).await;
             match application.body["id"].as_str() {
-                Some(id) => target.user.post(&format!("/applications/{id}/accept"), Value::Null).await,
+                Some(id) => {
+                    target
+                        .user
+                        .post(&format!("/applications/{id}/accept"), Value::Null)
+                        .await
+                }
                 None => application,
             }
         }
@@ -82,15 +95,24 @@ async fn check_invariants_with_seed(pool: &PgPool, seed: u64) {
 
     for round in 0..ROUND_COUNT {
         let actions = (0..ACTIONS_PER_ROUND).map(|_| {
-            let (actor, target) = (&actors[rng.random_range(0..USER_COUNT)], &actors[rng.random_range(0..USER_COUNT)]);
+            let (actor, target) = (
+                &actors[rng.random_range(0..USER_COUNT)],
+                &actors[rng.random_range(0..USER_COUNT)],
+            );
             perform_action(rng.random_range(0..100), actor, target)
         });
         for response in join_all(actions).await {
-            assert!(response.status < 500, "seed {seed}, round {round}: {response:?}");
+            assert!(
+                response.status < 500,
+                "seed {seed}, round {round}: {response:?}"
+            );
         }
         for (description, query) in INVARIANTS {
             let violation_count: i64 = sqlx::query_scalar(query).fetch_one(pool).await.unwrap();
-            assert_eq!(violation_count, 0, "seed {seed}, round {round}: {description}");
+            assert_eq!(
+                violation_count, 0,
+                "seed {seed}, round {round}: {description}"
+            );
         }
     }
 }

@@ -27,22 +27,37 @@ struct Journey {
 
 async fn run_journey(deployment: &Deployment, instance: &Instance) -> Journey {
     let email = generate_address("mio");
-    instance.client.post("/auth/code/request", json!({"email": email})).await.expect_success();
+    instance
+        .client
+        .post("/auth/code/request", json!({"email": email}))
+        .await
+        .expect_success();
     let code = wait_for_code(&email).await;
     let registration = json!({"email": email, "code": code, "password": TEST_PASSWORD, "is_adult_confirmed": true});
-    let session = instance.client.post("/auth/register", registration).await.expect_success();
+    let session = instance
+        .client
+        .post("/auth/register", registration)
+        .await
+        .expect_success();
     let user = TestUser {
         id: session["user_id"].as_str().unwrap().parse().unwrap(),
-        client: instance.client.with_token(session["token"].as_str().unwrap()),
+        client: instance
+            .client
+            .with_token(session["token"].as_str().unwrap()),
         email,
     };
     let photo = user.upload_sample_photo().await;
-    save_profile(&user, json!({"photo_ids": [photo["id"]]})).await.expect_success();
+    save_profile(&user, json!({"photo_ids": [photo["id"]]}))
+        .await
+        .expect_success();
 
     let partner = deployment.create_user(instance).await;
     let conversation_id = open_conversation(&partner, &user).await;
     let mut user_socket = TestSocket::connect(&user).await;
-    TestSocket::connect(&partner).await.send_message(&conversation_id, MESSAGE_BODY).await;
+    TestSocket::connect(&partner)
+        .await
+        .send_message(&conversation_id, MESSAGE_BODY)
+        .await;
     let message = user_socket.receive_frame_of_type("message.new").await;
     Journey {
         user,
@@ -60,7 +75,11 @@ async fn release_completes_registration_photo_upload_and_chat(pool: PgPool) {
 
     let journey = run_journey(&deployment, &instance).await;
 
-    instance.client.get(&journey.photo_url).await.expect_success();
+    instance
+        .client
+        .get(&journey.photo_url)
+        .await
+        .expect_success();
     assert_eq!(journey.received_body, MESSAGE_BODY);
 }
 
@@ -89,10 +108,22 @@ async fn release_has_no_dev_route_and_no_test_login(pool: PgPool) {
     let deployment = Deployment::create(&pool).await;
     let instance = deployment.start_instance().await;
 
-    instance.client.get("/dev/mail").await.expect_error(404, "not_found");
-    instance.client.post("/dev/users", json!({})).await.expect_error(404, "not_found");
+    instance
+        .client
+        .get("/dev/mail")
+        .await
+        .expect_error(404, "not_found");
+    instance
+        .client
+        .post("/dev/users", json!({}))
+        .await
+        .expect_error(404, "not_found");
     let login = json!({"email": DEMO_EMAIL, "password": TEST_PASSWORD});
-    instance.client.post("/auth/login", login).await.expect_error(401, "invalid_credentials");
+    instance
+        .client
+        .post("/auth/login", login)
+        .await
+        .expect_error(401, "invalid_credentials");
 }
 
 #[sqlx::test(migrations = false)]
@@ -101,11 +132,21 @@ async fn metrics_are_served_only_on_their_own_port(pool: PgPool) {
     let deployment = Deployment::create(&pool).await;
     let instance = deployment.start_instance().await;
 
-    instance.client.get("/metrics").await.expect_error(404, "not_found");
+    instance
+        .client
+        .get("/metrics")
+        .await
+        .expect_error(404, "not_found");
 
-    let request = instance.get_metrics_client().build_request(reqwest::Method::GET, "/metrics");
+    let request = instance
+        .get_metrics_client()
+        .build_request(reqwest::Method::GET, "/metrics");
     let metrics = request.send().await.unwrap().text().await.unwrap();
-    assert!(metrics.contains(r#"http_request_duration_seconds_count{route="unmatched",status="404"} 1"#), "{metrics}");
+    assert!(
+        metrics
+            .contains(r#"http_request_duration_seconds_count{route="unmatched",status="404"} 1"#),
+        "{metrics}"
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -116,7 +157,11 @@ async fn sigterm_closes_sockets_and_exits_with_success(pool: PgPool) {
     let mut socket = TestSocket::connect(&deployment.create_user(&instance).await.client).await;
 
     let command = format!("kill -TERM {}", instance.process.id().unwrap());
-    tokio::process::Command::new("sh").args(["-c", &command]).status().await.unwrap();
+    tokio::process::Command::new("sh")
+        .args(["-c", &command])
+        .status()
+        .await
+        .unwrap();
 
     socket.expect_close(1001).await;
     drop(socket);
@@ -131,6 +176,9 @@ async fn serve_names_the_missing_configuration() {
     let message = String::from_utf8(output.stderr).unwrap();
     assert!(!output.status.success());
     for variable in ["DATABASE_URL", "SECRET_KEY", "SMTP_URL", "S3_BUCKET"] {
-        assert!(message.contains(variable), "{variable} is not named in: {message}");
+        assert!(
+            message.contains(variable),
+            "{variable} is not named in: {message}"
+        );
     }
 }

@@ -72,7 +72,9 @@ impl ApiClient {
 
     /// Uploads a small valid JPEG and returns `{id, url, thumbnail_url}`.
     pub async fn upload_sample_photo(&self) -> Value {
-        self.post_photo(super::build_sample_jpeg()).await.expect_success()
+        self.post_photo(super::build_sample_jpeg())
+            .await
+            .expect_success()
     }
 
     /// The items of every page of a list.
