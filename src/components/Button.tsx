@@ -22,6 +22,8 @@ const SIZE_CLASS_NAMES = {
   small: 'min-h-11',
 };
 
+const PADDING_CLASS_NAMES = {regular: 'px-6', small: 'px-4'};
+
 export type ButtonVariant = keyof typeof VARIANTS;
 
 export interface ButtonProps {
@@ -54,9 +56,9 @@ function CostPill({
 
   return (
     <View
-      className="min-h-6 flex-row items-center gap-0.5 rounded-full px-2"
+      className="min-h-6 min-w-6 flex-row items-center justify-center gap-0.5 rounded-full px-1.5"
       style={{backgroundColor}}>
-      <Icon name="heart" size={12} color={color} />
+      {!isOnAccent && <Icon name="heart" size={12} color={color} />}
       <Text
         variant="label"
         color={color}
@@ -83,7 +85,7 @@ export function Button({
   const colors = useThemeColors();
   const {className: variantClassName, color} = VARIANTS[variant];
   const paddingClassName =
-    size === 'small' || cost !== undefined ? 'px-3.5' : 'px-6';
+    cost === undefined ? PADDING_CLASS_NAMES[size] : 'px-3';
 
   return (
     <Pressable

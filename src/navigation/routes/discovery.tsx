@@ -1,4 +1,6 @@
-import {PendingScreen} from '../PendingScreen';
+import {HomeScreen} from '../../screens/discovery/HomeScreen';
+import {PlayerFansScreen} from '../../screens/discovery/PlayerFansScreen';
+import {UserDetailScreen} from '../../screens/discovery/UserDetailScreen';
 import {Stack} from '../Stack';
 
 declare global {
@@ -10,11 +12,11 @@ declare global {
   }
 }
 
-export const HomeTab = PendingScreen;
+export const HomeTab = HomeScreen;
 
 export const discoveryScreens = (
   <Stack.Group>
-    <Stack.Screen name="UserDetail" component={PendingScreen} />
-    <Stack.Screen name="PlayerFans" component={PendingScreen} />
+    <Stack.Screen name="UserDetail" component={UserDetailScreen} />
+    <Stack.Screen name="PlayerFans" component={PlayerFansScreen} />
   </Stack.Group>
 );

@@ -1,4 +1,5 @@
-import {PendingScreen} from '../PendingScreen';
+import {LikesScreen} from '../../screens/likes/LikesScreen';
+import {NewFriendScreen} from '../../screens/likes/NewFriendScreen';
 import {Stack} from '../Stack';
 
 declare global {
@@ -9,14 +10,14 @@ declare global {
   }
 }
 
-export const LikesTab = PendingScreen;
+export const LikesTab = LikesScreen;
 
 export const likesScreens = (
   <Stack.Group>
     <Stack.Screen
       name="NewFriend"
-      component={PendingScreen}
-      options={{presentation: 'transparentModal', animation: 'fade'}}
+      component={NewFriendScreen}
+      options={{animation: 'fade'}}
     />
   </Stack.Group>
 );

@@ -1,4 +1,4 @@
-import {PendingScreen} from '../PendingScreen';
+import {WalletScreen} from '../../screens/wallet/WalletScreen';
 import {Stack} from '../Stack';
 
 declare global {
@@ -11,6 +11,6 @@ declare global {
 
 export const walletScreens = (
   <Stack.Group>
-    <Stack.Screen name="Wallet" component={PendingScreen} />
+    <Stack.Screen name="Wallet" component={WalletScreen} />
   </Stack.Group>
 );

@@ -1,0 +1,41 @@
+import {act, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+import {ConfirmSheet} from '../../src/components/ConfirmSheet';
+import {renderScreen} from '../support';
+
+/** Renders an open sheet, presses Android back, and returns the outcome. */
+async function pressBackOnSheet(isPending: boolean) {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  renderScreen(() => (
+    <ConfirmSheet
+      isOpen
+      title="削除しますか？"
+      confirmLabel="削除"
+      isPending={isPending}
+      onConfirm={jest.fn()}
+      onClose={onClose}
+    />
+  ));
+  await screen.findByText('削除しますか？');
+  const [, listener] = addListener.mock.lastCall;
+  let isHandled;
+  act(() => {
+    isHandled = listener();
+  });
+  return {isHandled, closeCount: onClose.mock.calls.length};
+}
+
+it('closes the sheet instead of the screen on Android back', async () => {
+  expect(await pressBackOnSheet(false)).toEqual({
+    isHandled: true,
+    closeCount: 1,
+  });
+});
+
+it('ignores Android back while the confirmed action is pending', async () => {
+  expect(await pressBackOnSheet(true)).toEqual({
+    isHandled: true,
+    closeCount: 0,
+  });
+});

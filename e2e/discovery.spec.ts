@@ -1,0 +1,46 @@
+import {expect, getVisibleText, navigateTo, test} from './support';
+
+test('the quick filters combine', async ({createUser, openApp}) => {
+  const page = await openApp(await createUser({club_id: 4}));
+  await createUser({nickname: 'こいのぼり', club_id: 4, fan_level: 'beginner'});
+  await createUser({nickname: 'ベテラン', club_id: 4, fan_level: 'devoted'});
+  await createUser({nickname: 'とらきち', club_id: 2, fan_level: 'beginner'});
+
+  await page.getByRole('checkbox', {name: '同じ球団'}).click();
+  await expect(getVisibleText(page, 'ベテラン')).toBeVisible();
+  await page.getByRole('checkbox', {name: '初心者'}).click();
+
+  await expect(getVisibleText(page, 'こいのぼり')).toBeVisible();
+  await expect(getVisibleText(page, 'ベテラン')).toBeHidden();
+  await expect(getVisibleText(page, 'とらきち')).toBeHidden();
+});
+
+test('scrolling Home requests the next page', async ({demoUser, openApp}) => {
+  const page = await openApp(demoUser);
+  await page.getByTestId('user-card').first().hover();
+  const nextPageResponse = page.waitForResponse(/\/users\?cursor=/);
+
+  await page.mouse.wheel(0, 10_000);
+
+  expect((await nextPageResponse).ok()).toBe(true);
+});
+
+test('a favourite player lists fans who typed the name differently', async ({
+  createUser,
+  openApp,
+}) => {
+  const fan = await createUser({favourite_player: '架空 太郎'});
+  await createUser({nickname: 'もうひとり', favourite_player: '架空太郎'});
+  const page = await openApp(await createUser());
+  await navigateTo(page, 'UserDetail', {userId: fan.user_id});
+
+  await page.getByRole('button', {name: /架空 太郎/}).click();
+
+  await expect(
+    page.getByRole('heading', {name: 'この選手のファン'}),
+  ).toBeVisible();
+  await expect(getVisibleText(page, 'もうひとり')).toBeVisible();
+  await expect(
+    page.getByTestId('user-card').filter({visible: true}),
+  ).toHaveCount(2);
+});

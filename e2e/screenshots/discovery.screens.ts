@@ -1,0 +1,96 @@
+import {randomUUID} from 'node:crypto';
+import {captureScreen, expect, navigateTo, pressButton, test} from '../support';
+
+test('Home, profiles, likes and the wallet', async ({demoUser, openApp}) => {
+  const {items: users} = await demoUser.api.get('/users');
+  const sharedGameUser = users.find(user => user.shared_game) ?? users[0];
+  const page = await openApp(demoUser);
+  await page.getByTestId('user-card').first().waitFor();
+  await captureScreen(page, 'home');
+
+  await navigateTo(page, 'UserDetail', {userId: sharedGameUser.user_id});
+  await captureScreen(page, 'user-detail');
+  await page.getByText('推し球団').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'user-detail-scrolled');
+  await navigateTo(page, 'PlayerFans', {
+    playerName: (await demoUser.api.get('/me')).profile.favourite_player,
+  });
+  await captureScreen(page, 'player-fans');
+
+  await navigateTo(page, 'Likes', {section: 'sent'});
+  await captureScreen(page, 'likes-sent');
+  await navigateTo(page, 'Likes', {section: 'received'});
+  await captureScreen(page, 'likes-received');
+  await page
+    .getByRole('button', {name: /いいねを返す/})
+    .first()
+    .click();
+  await expect(page.getByText('友だちになりました！')).toBeVisible();
+  await captureScreen(page, 'new-friend');
+  await pressButton(page, 'あとで');
+  await navigateTo(page, 'Wallet');
+  await captureScreen(page, 'wallet');
+});
+
+test('longest text, refusals and empty lists', async ({
+  createUser,
+  openApp,
+  apiProxy,
+}) => {
+  const other = await createUser({
+    nickname: '甲子園のライトスタンドで毎週叫んでいる人',
+    favourite_player: 'ながいなまえのせんしゅ'.repeat(4).slice(0, 40),
+    bio: '今年こそ全球場を制覇したいです。'.repeat(19).slice(0, 300),
+    club_id: 7,
+    prefecture_code: 46,
+  });
+  const page = await openApp(await createUser({like_balance: 2}), {
+    apiUrl: apiProxy.url,
+  });
+  await page.getByTestId('user-card').first().waitFor();
+  await captureScreen(page, 'home-longest');
+  await navigateTo(page, 'Likes');
+  await captureScreen(page, 'likes-empty');
+  await navigateTo(page, 'UserDetail', {userId: randomUUID()});
+  await captureScreen(page, 'user-detail-not-found');
+
+  await navigateTo(page, 'UserDetail', {userId: other.user_id});
+  await pressButton(page, /^メッセージ/);
+  await captureScreen(page, 'low-balance');
+  await pressButton(page, 'あとで');
+  await pressButton(page, /^いいね/);
+  await captureScreen(page, 'user-detail-longest');
+
+  apiProxy.disconnect();
+  await pressButton(page, /^メッセージ/);
+  await page.getByText('オフラインの間は').last().waitFor();
+  await captureScreen(page, 'user-detail-offline');
+  await navigateTo(page, 'Wallet');
+  await captureScreen(page, 'wallet-offline');
+});
+
+test('Home while loading, failed and without matches', async ({
+  demoUser,
+  openApp,
+}) => {
+  const page = await openApp(demoUser);
+  const listUrl = /\/users\?/;
+  const headers = {'Access-Control-Allow-Origin': '*'};
+
+  await page.route(listUrl, () => {});
+  await page.getByRole('checkbox', {name: '同じ球団'}).click();
+  await captureScreen(page, 'home-loading');
+
+  await page.route(listUrl, route =>
+    route.fulfill({status: 500, headers, json: {code: 'internal_error'}}),
+  );
+  await page.getByRole('checkbox', {name: '初心者'}).click();
+  await page.getByText('読み込めませんでした').waitFor();
+  await captureScreen(page, 'home-error');
+
+  await page.route(listUrl, route =>
+    route.fulfill({headers, json: {items: [], next_cursor: null}}),
+  );
+  await pressButton(page, 'もう一度試す');
+  await captureScreen(page, 'home-empty');
+});
