@@ -1,7 +1,7 @@
-import {useRef, useState, type ReactElement} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
 import {UserPhoto} from '../../../components/UserPhoto';
 import type {UserDetail} from '../../../hooks/discovery/useUserDetail';
 
@@ -10,32 +10,21 @@ interface PhotoPagerProps {
   height: number;
 }
 
-/** A swipe moves between photos; a tap shows the next one. */
 export function PhotoPager({user, height}: PhotoPagerProps): ReactElement {
   const {t} = useTranslation();
-  const isMotionReduced = useReducedMotion();
-  const scrollRef = useRef<ScrollView>(null);
+  const navigation = useNavigation();
   const [width, setWidth] = useState(0);
   const [visibleIndex, setVisibleIndex] = useState(0);
   const {photos} = user;
 
-  if (photos.length <= 1) {
-    return (
-      <UserPhoto
-        user={user}
-        url={photos[0]?.url}
-        label={photos[0] && t('discovery.detail.photo', {number: 1, total: 1})}
-        style={{height}}
-      />
-    );
+  if (photos.length === 0) {
+    return <UserPhoto user={user} style={{height}} />;
   }
-
   return (
     <View
       style={{height}}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       <ScrollView
-        ref={scrollRef}
         horizontal
         pagingEnabled
         bounces={false}
@@ -46,35 +35,36 @@ export function PhotoPager({user, height}: PhotoPagerProps): ReactElement {
         }>
         {photos.map((photo, index) => (
           <Pressable
-            key={photo.url}
+            key={photo.id}
             role="button"
             aria-label={t('discovery.detail.photo', {
               number: index + 1,
               total: photos.length,
             })}
             onPress={() =>
-              scrollRef.current?.scrollTo({
-                x: ((index + 1) % photos.length) * width,
-                animated: !isMotionReduced,
+              navigation.navigate('PhotoViewer', {
+                photoUrl: photo.url,
               })
             }>
             <UserPhoto user={user} url={photo.url} style={{width, height}} />
           </Pressable>
         ))}
       </ScrollView>
-      <View
-        aria-hidden
-        pointerEvents="none"
-        className="absolute bottom-10 left-gutter flex-row gap-1 rounded-full bg-scrim p-1.5 opacity-70">
-        {photos.map((photo, index) => (
-          <View
-            key={photo.url}
-            className={`h-1.5 rounded-full bg-on-scrim ${
-              index === visibleIndex ? 'w-5' : 'w-1.5 opacity-50'
-            }`}
-          />
-        ))}
-      </View>
+      {photos.length > 1 && (
+        <View
+          aria-hidden
+          pointerEvents="none"
+          className="absolute bottom-10 left-gutter flex-row gap-1 rounded-full bg-scrim p-1.5 opacity-70">
+          {photos.map((photo, index) => (
+            <View
+              key={photo.id}
+              className={`h-1.5 rounded-full bg-on-scrim ${
+                index === visibleIndex ? 'w-5' : 'w-1.5 opacity-50'
+              }`}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
