@@ -39,3 +39,8 @@ export function recheckConnectivity(): void {
     void NetInfo.refresh();
   }
 }
+
+/** Records that the API answered. Android can report a working network as unreachable. */
+export function confirmConnectivity(): void {
+  onlineManager.setOnline(true);
+}

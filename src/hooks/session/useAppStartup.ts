@@ -3,6 +3,7 @@ import type {ApiError} from '../../services/api/ApiError';
 import {configureApi} from '../../services/api/config';
 import type {TokenStorage} from '../../services/appServices';
 import {
+  confirmConnectivity,
   monitorConnectivity,
   recheckConnectivity,
 } from '../../services/connectivity';
@@ -44,6 +45,7 @@ async function startApp(
   configureApi({
     baseUrl: apiUrl,
     getToken: getSessionToken,
+    onSuccess: confirmConnectivity,
     onError: (error, token) => handleApiError(error, token, tokenStorage),
   });
   monitorConnectivity();

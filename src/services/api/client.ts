@@ -39,13 +39,15 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
 }
 
 async function sendRequest(request: Request): Promise<Response> {
-  const {getToken, onError} = getApiConfig();
+  const {getToken, onSuccess, onError} = getApiConfig();
   const token = getToken();
   for (const [name, value] of Object.entries(getRequestHeaders(token))) {
     request.headers.set(name, value);
   }
   try {
-    return await fetchWithTimeout(request);
+    const response = await fetchWithTimeout(request);
+    onSuccess?.();
+    return response;
   } catch (error) {
     if (error instanceof ApiError) {
       onError(error, token);

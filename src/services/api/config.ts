@@ -5,6 +5,7 @@ export interface ApiConfig {
   /** The server's address, without a trailing slash. */
   baseUrl: string;
   getToken: () => string | null;
+  onSuccess?: () => void;
   /** Receives each failure, with the token that its request carried. */
   onError: (error: ApiError, requestToken: string | null) => void;
 }
