@@ -1,11 +1,9 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Operations on everything that one user has stored: deletion and export.
 
-use crate::state::AppState;
+mod deletion;
+mod export;
+mod routes;
+mod scheduled_deletions;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
-
-pub async fn run_scheduled_job(_state: &AppState) -> crate::error::ApiResult<()> {
-    Ok(())
-}
+pub use routes::build_router;
+pub use scheduled_deletions::{cancel_deletion, run_scheduled_job, schedule_deletion};

@@ -1,7 +1,7 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Blocks between users. The SQL function `visible_profiles` applies them to every read.
 
-use crate::state::AppState;
+mod blocking;
+mod routes;
 
-pub fn build_router() -> OpenApiRouter<AppState> {
-    OpenApiRouter::new()
-}
+pub use blocking::{block_user, delete_user_data, publish_visibility_change};
+pub use routes::build_router;

@@ -19,7 +19,7 @@ const MAX_BODY_BYTES: usize = 128 * 1024;
 
 pub fn build_router(state: AppState) -> Router {
     Router::from(build_api_router())
-        .merge(staff::build_router(&state))
+        .merge(staff::build_router())
         .fallback(async || ApiError::not_found("route"))
         .method_not_allowed_fallback(async || {
             ApiError::new(

@@ -21,7 +21,7 @@ use crate::{
 
 const MIN_AGE: i16 = 18;
 const MAX_AGE: i16 = 120;
-const MAX_PHOTO_COUNT: usize = 4;
+pub(super) const MAX_PHOTO_COUNT: usize = 4;
 pub(super) const GENDER_CHANGE_INTERVAL: TimeDelta = TimeDelta::days(30);
 
 #[derive(Serialize, Deserialize, ToSchema)]

@@ -1,16 +1,15 @@
-use crate::state::AppState;
+//! The staff console: server-rendered pages under `/staff`, with their own accounts and sessions.
 
-pub fn build_router(_state: &AppState) -> axum::Router<AppState> {
-    axum::Router::new()
-}
+mod accounts;
+mod audit_log;
+mod labels;
+mod moderation;
+mod page;
+mod pages;
+mod router;
+mod schedule_uploads;
+mod sessions;
+mod undo;
 
-#[derive(clap::Args)]
-pub struct CreateStaffArguments {}
-
-pub async fn run_create_staff_command(
-    _pool: &sqlx::PgPool,
-    _now: chrono::DateTime<chrono::Utc>,
-    _arguments: CreateStaffArguments,
-) -> anyhow::Result<()> {
-    Ok(())
-}
+pub use accounts::{CreateStaffArguments, create_staff_account, run_create_staff_command};
+pub use router::build_router;

@@ -1,0 +1,48 @@
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::cancel_deletion;
+use crate::{
+    auth::{self, Notice},
+    blocks, chat,
+    error::ApiResult,
+    ledger, likes, membership, notifications, photos, profiles, recruitments, reports, schedule,
+    state::AppState,
+    timeline,
+};
+
+/// Removes the user's data in one transaction. Idempotent.
+pub(super) async fn delete_account(state: &AppState, user_id: Uuid) -> ApiResult<()> {
+    let mut transaction = state.pool.begin().await?;
+    ledger::lock_users(&mut transaction, &[user_id]).await?;
+    cancel_deletion(&mut transaction, user_id).await?;
+    delete_user_data(state, &mut transaction, user_id).await?;
+    Ok(transaction.commit().await?)
+}
+
+/// The caller has locked the user.
+pub(super) async fn delete_user_data(
+    state: &AppState,
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> ApiResult<()> {
+    let now = state.now();
+    // The notice reads the address, so it precedes the removal.
+    auth::enqueue_notice(connection, user_id, Notice::AccountDeleted).await?;
+    auth::delete_user_data(connection, &state.keys, user_id).await?;
+    let partner_ids = reports::end_conversations(connection, user_id, None, now).await?;
+    reports::delete_user_data(connection, user_id).await?;
+    blocks::delete_user_data(connection, user_id).await?;
+    likes::delete_user_data(connection, user_id).await?;
+    timeline::delete_user_data(connection, user_id).await?;
+    recruitments::delete_user_data(connection, user_id).await?;
+    schedule::delete_user_data(connection, user_id).await?;
+    chat::delete_user_data(connection, user_id, now).await?;
+    notifications::delete_user_data(connection, user_id).await?;
+    membership::delete_user_data(connection, user_id).await?;
+    ledger::anonymize_user_data(connection, user_id).await?;
+    photos::delete_user_data(connection, user_id).await?;
+    profiles::delete_user_data(connection, user_id).await?;
+
+    blocks::publish_visibility_change(connection, &partner_ids).await
+}

@@ -1,0 +1,72 @@
+use askama::Template;
+use axum::{
+    extract::State,
+    response::{IntoResponse, Redirect, Response},
+};
+use axum_extra::extract::CookieJar;
+use serde::Deserialize;
+
+use crate::{
+    auth::parse_email,
+    error::ErrorCode,
+    http::ClientIp,
+    staff::{
+        labels::Label,
+        page::{Form, PageResult, render_page},
+        sessions::{Staff, build_session_cookie, create_session, revoke_session},
+    },
+    state::AppState,
+};
+
+#[derive(Default, Template)]
+#[template(path = "staff/login.html")]
+struct LoginPage {
+    email: String,
+    error_code: Option<ErrorCode>,
+}
+
+#[derive(Deserialize)]
+pub struct LoginForm {
+    email: String,
+    password: String,
+}
+
+pub async fn show_form() -> PageResult {
+    render_page(&LoginPage::default())
+}
+
+pub async fn sign_in(
+    State(state): State<AppState>,
+    ClientIp(client_ip): ClientIp,
+    cookies: CookieJar,
+    Form(form): Form<LoginForm>,
+) -> PageResult<Response> {
+    // A malformed address matches no account and fails like any wrong one.
+    let email = parse_email(&form.email).unwrap_or_default();
+    match create_session(&state, &email, form.password, client_ip).await {
+        Ok(token) => Ok((
+            cookies.add(build_session_cookie(token)),
+            Redirect::to("/staff/reports"),
+        )
+            .into_response()),
+        Err(error) => {
+            let page = render_page(&LoginPage {
+                email: form.email,
+                error_code: Some(error.code),
+            })?;
+            Ok((error.code.get_http_status(), page).into_response())
+        }
+    }
+}
+
+pub async fn sign_out(
+    State(state): State<AppState>,
+    staff: Staff,
+    cookies: CookieJar,
+) -> PageResult<(CookieJar, Redirect)> {
+    revoke_session(&state, &staff).await?;
+    Ok((
+        cookies.remove(build_session_cookie(String::new())),
+        Redirect::to("/staff/login"),
+    ))
+}
