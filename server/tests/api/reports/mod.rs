@@ -1,1 +1,4 @@
-
+mod ended_conversations;
+mod snapshots;
+mod submission;
+pub mod support;

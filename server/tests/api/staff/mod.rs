@@ -1,1 +1,6 @@
-
+mod access;
+pub mod console;
+mod decisions;
+mod fixtures;
+mod pages;
+mod suspension;
