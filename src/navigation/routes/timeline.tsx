@@ -1,4 +1,7 @@
-import {PendingScreen} from '../PendingScreen';
+import {PhotoViewerScreen} from '../../screens/timeline/PhotoViewerScreen';
+import {PostComposerScreen} from '../../screens/timeline/PostComposerScreen';
+import {PostDetailScreen} from '../../screens/timeline/PostDetailScreen';
+import {TimelineScreen} from '../../screens/timeline/TimelineScreen';
 import {Stack} from '../Stack';
 
 declare global {
@@ -6,20 +9,20 @@ declare global {
     interface RootParamList {
       PostDetail: {postId: string};
       PostComposer: {clubId?: number} | undefined;
-      PhotoViewer: {photoUrl: string};
+      PhotoViewer: {photoUrl: string; thumbnailUrl?: string};
     }
   }
 }
 
-export const TimelineTab = PendingScreen;
+export const TimelineTab = TimelineScreen;
 
 export const timelineScreens = (
   <Stack.Group>
-    <Stack.Screen name="PostDetail" component={PendingScreen} />
-    <Stack.Screen name="PostComposer" component={PendingScreen} />
+    <Stack.Screen name="PostDetail" component={PostDetailScreen} />
+    <Stack.Screen name="PostComposer" component={PostComposerScreen} />
     <Stack.Screen
       name="PhotoViewer"
-      component={PendingScreen}
+      component={PhotoViewerScreen}
       options={{presentation: 'transparentModal', animation: 'fade'}}
     />
   </Stack.Group>

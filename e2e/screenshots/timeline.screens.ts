@@ -1,0 +1,58 @@
+import {
+  captureScreen,
+  createPhotoFile,
+  executeSql,
+  expect,
+  navigateTo,
+  pickPhoto,
+  pressButton,
+  test,
+} from '../support';
+
+test('timeline', async ({demoUser, createUser, openApp, server}) => {
+  const {items: posts} = await demoUser.api.get('/posts');
+  const page = await openApp(demoUser);
+  await navigateTo(page, 'Timeline');
+  await captureScreen(page, 'timeline');
+
+  await page.getByRole('button', {name: '写真を大きく表示'}).first().click();
+  await captureScreen(page, 'photo-viewer');
+  const author = await createUser({nickname: 'あ'.repeat(20), club_id: 11});
+  const longPost = await author.api.post('/posts', {
+    body: '長い投稿です。'.repeat(40),
+    club_id: 7,
+  });
+  await pressButton(page, '閉じる');
+  await expect(page.getByRole('button', {name: '新しい投稿'})).toBeVisible();
+  await captureScreen(page, 'timeline-new-posts');
+
+  await navigateTo(page, 'PostDetail', {postId: posts[4].id});
+  await captureScreen(page, 'post-comments');
+  await pressButton(page, '投稿を削除');
+  await captureScreen(page, 'post-delete');
+  await pressButton(page, 'キャンセル');
+  await navigateTo(page, 'PostDetail', {postId: longPost.id});
+  await captureScreen(page, 'post-longest');
+  await navigateTo(page, 'PostDetail', {postId: author.user_id});
+  await captureScreen(page, 'post-unavailable');
+
+  await executeSql(
+    server.databaseUrl,
+    'UPDATE posts SET hidden = true WHERE club_id = 2',
+  );
+  await navigateTo(page, 'Timeline');
+  await page.getByRole('radio', {name: '阪神'}).click();
+  await captureScreen(page, 'timeline-empty');
+
+  await pressButton(page, '投稿を作成');
+  await captureScreen(page, 'composer');
+  await page
+    .getByRole('textbox', {name: '本文'})
+    .fill('今日は甲子園！ライトスタンドから声を届けます');
+  await page.route('**/photos', route => route.abort());
+  await pickPhoto(
+    page.getByRole('button', {name: /写真を追加/}),
+    await createPhotoFile(page),
+  );
+  await captureScreen(page, 'composer-upload-failed');
+});

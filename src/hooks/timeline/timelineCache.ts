@@ -1,0 +1,70 @@
+import type {QueryKey} from '@tanstack/react-query';
+import type {Schemas} from '../../services/api/types';
+import {queryClient} from '../../store/queryClient';
+import {QUERY_ROOTS} from '../queryKeys';
+import type {CursorPages} from '../useCursorQuery';
+
+export type Post = Schemas['Post'];
+export type Comment = Schemas['Comment'];
+
+export const FEEDS_KEY = [...QUERY_ROOTS.posts, 'feed'];
+export const LATEST_PAGES_KEY = [...QUERY_ROOTS.posts, 'latest-page'];
+
+export function getFeedKey(clubId: number | null): QueryKey {
+  return [...FEEDS_KEY, clubId];
+}
+
+export function getPostKey(postId: string): QueryKey {
+  return [...QUERY_ROOTS.posts, 'detail', postId];
+}
+
+export function getCommentsKey(postId: string): QueryKey {
+  return [...QUERY_ROOTS.comments, postId];
+}
+
+/** Replaces the items of each page of every cached list under `queryKey`. */
+export function updateCachedPages<Item>(
+  queryKey: QueryKey,
+  updateItems: (items: Item[], pageIndex: number) => Item[],
+): void {
+  queryClient.setQueriesData<CursorPages<Item>>(
+    {queryKey},
+    data =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, pageIndex) => ({
+          ...page,
+          items: updateItems(page.items, pageIndex),
+        })),
+      },
+  );
+}
+
+export function findFeedPost(postId: string): Post | undefined {
+  return queryClient
+    .getQueriesData<CursorPages<Post>>({queryKey: FEEDS_KEY})
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(post => post.id === postId);
+}
+
+export function prependFeedPost(post: Post): void {
+  for (const clubId of [null, post.club_id]) {
+    updateCachedPages<Post>(getFeedKey(clubId), (posts, pageIndex) =>
+      pageIndex === 0 ? [post, ...posts] : posts,
+    );
+  }
+}
+
+export function replaceFeedPost(post: Post): void {
+  updateCachedPages<Post>(FEEDS_KEY, posts =>
+    posts.map(other => (other.id === post.id ? post : other)),
+  );
+}
+
+export function removeFeedPost(postId: string): void {
+  updateCachedPages<Post>(FEEDS_KEY, posts =>
+    posts.filter(post => post.id !== postId),
+  );
+  void queryClient.resetQueries({queryKey: LATEST_PAGES_KEY});
+}

@@ -1,0 +1,79 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useRef} from 'react';
+import {useForm, type UseFormReturn} from 'react-hook-form';
+import {api, unwrapResponse} from '../../services/api/client';
+import {
+  resolveSubmissionKey,
+  type SubmissionKey,
+} from '../../services/submissionKey';
+import {queryClient} from '../../store/queryClient';
+import {commentSchema, type CommentValues} from '../../validation/timeline';
+import type {CursorPages} from '../useCursorQuery';
+import {useFormSubmit, type FormSubmit} from '../useFormSubmit';
+import {
+  getCommentsKey,
+  getPostKey,
+  updateCachedPages,
+  type Comment,
+} from './timelineCache';
+
+/** Where a sent comment is shown: first while later comments are still unloaded, else last. */
+export type CommentPosition = 'first' | 'last';
+
+interface CommentForm extends FormSubmit {
+  form: UseFormReturn<CommentValues>;
+}
+
+async function insertCachedComment(comment: Comment): Promise<CommentPosition> {
+  const queryKey = getCommentsKey(comment.post_id);
+  // A response that is already in flight would overwrite the insertion.
+  await queryClient.cancelQueries({queryKey});
+  const pages =
+    queryClient.getQueryData<CursorPages<Comment>>(queryKey)?.pages ?? [];
+  if (pages.at(-1)?.next_cursor) {
+    updateCachedPages<Comment>(queryKey, (comments, pageIndex) =>
+      pageIndex === 0 ? [comment, ...comments] : comments,
+    );
+    return 'first';
+  }
+  updateCachedPages<Comment>(queryKey, (comments, pageIndex) =>
+    pageIndex === pages.length - 1 ? [...comments, comment] : comments,
+  );
+  // Loads the comments that others have written in the meantime.
+  void queryClient.invalidateQueries({queryKey});
+  return 'last';
+}
+
+export function useCommentForm(
+  postId: string,
+  onSent: (position: CommentPosition) => void,
+): CommentForm {
+  const form = useForm<CommentValues>({
+    resolver: zodResolver(commentSchema),
+    defaultValues: {body: ''},
+  });
+  const submissionKeyRef = useRef<SubmissionKey | null>(null);
+
+  async function sendComment(values: CommentValues): Promise<void> {
+    const submittedText = form.getValues('body');
+    submissionKeyRef.current = resolveSubmissionKey(
+      submissionKeyRef.current,
+      values,
+    );
+    const comment = await unwrapResponse(
+      api.POST('/posts/{post_id}/comments', {
+        params: {path: {post_id: postId}},
+        body: {...values, client_id: submissionKeyRef.current.clientId},
+      }),
+    ).finally(() => {
+      // Updates the comment count, or reveals that the post was deleted.
+      void queryClient.invalidateQueries({queryKey: getPostKey(postId)});
+    });
+    submissionKeyRef.current = null;
+    // Text that was typed during the request stays in the field.
+    form.setValue('body', form.getValues('body').replace(submittedText, ''));
+    onSent(await insertCachedComment(comment));
+  }
+
+  return {form, ...useFormSubmit(form, sendComment)};
+}
