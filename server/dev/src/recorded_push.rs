@@ -38,11 +38,20 @@ impl RecordedPush {
 
 #[async_trait]
 impl PushService for RecordedPush {
-    async fn send(&self, user_id: Uuid, device: &DeviceToken, notification: &Notification) -> anyhow::Result<PushOutcome> {
+    async fn send(
+        &self,
+        user_id: Uuid,
+        device: &DeviceToken,
+        notification: &Notification,
+    ) -> anyhow::Result<PushOutcome> {
         if self.expired_tokens.lock().unwrap().contains(&device.token) {
             return Ok(PushOutcome::TokenExpired);
         }
-        let record = PushRecord { user_id, device: device.clone(), notification: notification.clone() };
+        let record = PushRecord {
+            user_id,
+            device: device.clone(),
+            notification: notification.clone(),
+        };
         self.sends.lock().unwrap().push(record);
         Ok(PushOutcome::Accepted)
     }

@@ -32,7 +32,11 @@ pub(super) struct Conversation {
     partner_read_sequence_number: i64,
 }
 
-pub(super) async fn list_conversations(state: &AppState, viewer_id: Uuid, pager: &Pager) -> ApiResult<Page<Conversation>> {
+pub(super) async fn list_conversations(
+    state: &AppState,
+    viewer_id: Uuid,
+    pager: &Pager,
+) -> ApiResult<Page<Conversation>> {
     let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
     let conversations = sqlx::query_as!(
         Conversation,
@@ -56,7 +60,11 @@ pub(super) async fn list_conversations(state: &AppState, viewer_id: Uuid, pager:
     )
     .fetch_all(&state.pool)
     .await?;
-    Ok(pager.build_page(conversations, |row| Keyset::new(row.last_message_at, row.id), |row| row))
+    Ok(pager.build_page(
+        conversations,
+        |row| Keyset::new(row.last_message_at, row.id),
+        |row| row,
+    ))
 }
 
 pub(super) async fn get_conversation(
@@ -87,7 +95,11 @@ pub(super) async fn get_conversation(
 }
 
 /// Fails with `not_found` unless the viewer may read and write the conversation.
-pub(super) async fn get_partner_id(connection: &mut PgConnection, viewer_id: Uuid, conversation_id: Uuid) -> ApiResult<Uuid> {
+pub(super) async fn get_partner_id(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    conversation_id: Uuid,
+) -> ApiResult<Uuid> {
     sqlx::query_scalar!(
         r#"SELECT partner_id AS "partner_id!" FROM visible_conversations($1) WHERE id = $2"#,
         viewer_id,

@@ -8,11 +8,7 @@ use uuid::Uuid;
 
 use super::conversations::get_partner_id;
 use crate::{
-    error::ApiResult,
-    http::Page,
-    state::AppState,
-    text::parse_text,
-    validation::validate_field,
+    error::ApiResult, http::Page, state::AppState, text::parse_text, validation::validate_field,
 };
 
 const MAX_BODY_LENGTH: usize = 1000;
@@ -46,8 +42,21 @@ pub struct MessageAck {
 
 impl From<&Message> for MessageAck {
     fn from(message: &Message) -> Self {
-        let &Message { client_id, id, conversation_id, sequence_number, created_at, .. } = message;
-        Self { client_id, id, conversation_id, sequence_number, created_at }
+        let &Message {
+            client_id,
+            id,
+            conversation_id,
+            sequence_number,
+            created_at,
+            ..
+        } = message;
+        Self {
+            client_id,
+            id,
+            conversation_id,
+            sequence_number,
+            created_at,
+        }
     }
 }
 
@@ -74,10 +83,18 @@ pub(super) struct HistoryQuery {
 pub(super) async fn send_message(state: &AppState, message: NewMessage) -> ApiResult<MessageAck> {
     state.rate_limits.messages.check_user(message.sender_id)?;
     let body = validate_field("body", parse_text(&message.body, 1..=MAX_BODY_LENGTH))?;
-    state.chat.write_message(NewMessage { body, ..message }).await
+    state
+        .chat
+        .write_message(NewMessage { body, ..message })
+        .await
 }
 
-pub(super) async fn list_messages(pool: &PgPool, viewer_id: Uuid, conversation_id: Uuid, query: HistoryQuery) -> ApiResult<Page<Message>> {
+pub(super) async fn list_messages(
+    pool: &PgPool,
+    viewer_id: Uuid,
+    conversation_id: Uuid,
+    query: HistoryQuery,
+) -> ApiResult<Page<Message>> {
     let mut connection = pool.acquire().await?;
     get_partner_id(&mut connection, viewer_id, conversation_id).await?;
 
@@ -97,12 +114,16 @@ pub(super) async fn list_messages(pool: &PgPool, viewer_id: Uuid, conversation_i
                WHERE conversation_id = $1 AND sequence_number < $2
                ORDER BY sequence_number DESC LIMIT $3"#,
             conversation_id,
-            query.cursor.or(query.before_sequence_number).unwrap_or(i64::MAX),
+            query
+                .cursor
+                .or(query.before_sequence_number)
+                .unwrap_or(i64::MAX),
             limit,
         ),
     };
     let mut items = history_query.fetch_all(&mut *connection).await?;
-    let next_cursor = (items.len() > HISTORY_PAGE_SIZE).then(|| items[HISTORY_PAGE_SIZE - 1].sequence_number.to_string());
+    let next_cursor = (items.len() > HISTORY_PAGE_SIZE)
+        .then(|| items[HISTORY_PAGE_SIZE - 1].sequence_number.to_string());
     items.truncate(HISTORY_PAGE_SIZE);
     Ok(Page { items, next_cursor })
 }

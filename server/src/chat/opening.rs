@@ -46,7 +46,12 @@ pub struct MessageTerms {
 }
 
 /// Fails with `not_found` when `user_id` is not visible to the viewer.
-pub async fn get_message_terms(connection: &mut PgConnection, viewer_id: Uuid, user_id: Uuid, now: DateTime<Utc>) -> ApiResult<MessageTerms> {
+pub async fn get_message_terms(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    user_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<MessageTerms> {
     let (user_a, user_b) = sort_pair(viewer_id, user_id);
     let pair = sqlx::query!(
         r#"SELECT users.message_permission AS "message_permission: MessagePermission",
@@ -68,17 +73,29 @@ pub async fn get_message_terms(connection: &mut PgConnection, viewer_id: Uuid, u
     .ok_or_else(|| ApiError::not_found("user"))?;
 
     if pair.is_friend || pair.conversation_id.is_some() {
-        let conversation_id = pair.conversation_id.filter(|_| pair.hidden_from != Some(viewer_id));
-        return Ok(MessageTerms { message_cost: 0, can_message: true, conversation_id });
+        let conversation_id = pair
+            .conversation_id
+            .filter(|_| pair.hidden_from != Some(viewer_id));
+        return Ok(MessageTerms {
+            message_cost: 0,
+            can_message: true,
+            conversation_id,
+        });
     }
     let is_permitted = match pair.message_permission {
         MessagePermission::Everyone => true,
         MessagePermission::Women => pair.viewer_gender == Gender::Female,
         MessagePermission::Friends => false,
     };
-    let is_paid_member = membership::get_status(connection, viewer_id, now).await?.has_paid_entitlement;
+    let is_paid_member = membership::get_status(connection, viewer_id, now)
+        .await?
+        .has_paid_entitlement;
     Ok(MessageTerms {
-        message_cost: if is_paid_member { PAID_MEMBER_COST } else { FREE_MEMBER_COST },
+        message_cost: if is_paid_member {
+            PAID_MEMBER_COST
+        } else {
+            FREE_MEMBER_COST
+        },
         can_message: is_permitted && viewer_id != user_id,
         conversation_id: None,
     })
@@ -91,9 +108,16 @@ pub async fn open_conversation(
     request: OpenConversationRequest,
     now: DateTime<Utc>,
 ) -> ApiResult<Uuid> {
-    let OpenConversationRequest { user_id: recipient_id, expected_cost } = request;
+    let OpenConversationRequest {
+        user_id: recipient_id,
+        expected_cost,
+    } = request;
     if recipient_id == opener_id {
-        return Err(ApiError::invalid_field("user_id", FieldErrorCode::Invalid, "user_id must be another user"));
+        return Err(ApiError::invalid_field(
+            "user_id",
+            FieldErrorCode::Invalid,
+            "user_id must be another user",
+        ));
     }
     let mut transaction = connection.begin().await?;
     ledger::lock_users(&mut transaction, &[opener_id, recipient_id]).await?;
@@ -103,16 +127,33 @@ pub async fn open_conversation(
         return Ok(conversation_id);
     }
     if !terms.can_message {
-        return Err(ApiError::new(ErrorCode::RecipientRestricted, "recipient's message_permission excludes the sender"));
+        return Err(ApiError::new(
+            ErrorCode::RecipientRestricted,
+            "recipient's message_permission excludes the sender",
+        ));
     }
     if cost > expected_cost {
-        return Err(ApiError::new(ErrorCode::CostChanged, format!("cost is {cost}, expected_cost is {expected_cost}")));
+        return Err(ApiError::new(
+            ErrorCode::CostChanged,
+            format!("cost is {cost}, expected_cost is {expected_cost}"),
+        ));
     }
 
-    let reason = if cost == 0 { OpenReason::Friends } else { OpenReason::LikesPaid };
-    let conversation_id = upsert_conversation(&mut transaction, opener_id, recipient_id, reason, now).await?;
+    let reason = if cost == 0 {
+        OpenReason::Friends
+    } else {
+        OpenReason::LikesPaid
+    };
+    let conversation_id =
+        upsert_conversation(&mut transaction, opener_id, recipient_id, reason, now).await?;
     if cost > 0 {
-        let spend = Spend { user_id: opener_id, cost, reason: LedgerReason::MessageOpen, ref_id: conversation_id, recipient_id };
+        let spend = Spend {
+            user_id: opener_id,
+            cost,
+            reason: LedgerReason::MessageOpen,
+            ref_id: conversation_id,
+            recipient_id,
+        };
         ledger::spend_likes(&mut transaction, &spend, now).await?;
     }
     transaction.commit().await?;
@@ -128,7 +169,11 @@ pub async fn open_free_conversation(
     reason: OpenReason,
     now: DateTime<Utc>,
 ) -> ApiResult<Uuid> {
-    debug_assert_ne!(reason, OpenReason::LikesPaid, "a paid conversation requires open_conversation");
+    debug_assert_ne!(
+        reason,
+        OpenReason::LikesPaid,
+        "a paid conversation requires open_conversation"
+    );
     upsert_conversation(connection, opener_id, partner_id, reason, now).await
 }
 
@@ -157,8 +202,17 @@ async fn upsert_conversation(
     )
     .fetch_one(&mut *connection)
     .await?;
-    let viewer_ids: &[Uuid] = if hidden_from.is_some() { &[opener_id] } else { &[opener_id, partner_id] };
-    publish_event(connection, viewer_ids, &Event::StateChanged(vec![Resource::Conversations])).await?;
+    let viewer_ids: &[Uuid] = if hidden_from.is_some() {
+        &[opener_id]
+    } else {
+        &[opener_id, partner_id]
+    };
+    publish_event(
+        connection,
+        viewer_ids,
+        &Event::StateChanged(vec![Resource::Conversations]),
+    )
+    .await?;
     Ok(conversation_id)
 }
 

@@ -22,8 +22,16 @@ pub struct ReadMarker {
 }
 
 /// The position never moves backward and never passes the last message.
-pub async fn mark_messages_read(pool: &PgPool, reader_id: Uuid, conversation_id: Uuid, sequence_number: i64) -> ApiResult<ReadMarker> {
-    validate_field("sequence_number", check_range(sequence_number, 0..=i64::MAX))?;
+pub async fn mark_messages_read(
+    pool: &PgPool,
+    reader_id: Uuid,
+    conversation_id: Uuid,
+    sequence_number: i64,
+) -> ApiResult<ReadMarker> {
+    validate_field(
+        "sequence_number",
+        check_range(sequence_number, 0..=i64::MAX),
+    )?;
     let mut transaction = pool.begin().await?;
     // The lock keeps the count below consistent with concurrent sends.
     sqlx::query!(
@@ -71,7 +79,12 @@ pub async fn mark_messages_read(pool: &PgPool, reader_id: Uuid, conversation_id:
         )
         .execute(&mut *transaction)
         .await?;
-        publish_event(&mut transaction, &[reader_id, conversation.partner_id], &Event::MessagesRead(marker.clone())).await?;
+        publish_event(
+            &mut transaction,
+            &[reader_id, conversation.partner_id],
+            &Event::MessagesRead(marker.clone()),
+        )
+        .await?;
     }
     transaction.commit().await?;
     Ok(marker)

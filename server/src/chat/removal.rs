@@ -15,7 +15,11 @@ use crate::{
 const BODY_RETENTION_PERIOD: TimeDelta = TimeDelta::days(30);
 
 /// Both participants see a hidden message without its body.
-pub async fn set_message_hidden(connection: &mut PgConnection, message_id: Uuid, is_hidden: bool) -> ApiResult<()> {
+pub async fn set_message_hidden(
+    connection: &mut PgConnection,
+    message_id: Uuid,
+    is_hidden: bool,
+) -> ApiResult<()> {
     let row = sqlx::query!(
         r#"UPDATE messages SET hidden = $2 WHERE id = $1
            RETURNING build_chat_message(messages) AS "message!: Message",
@@ -33,12 +37,21 @@ pub async fn set_message_hidden(connection: &mut PgConnection, message_id: Uuid,
     .fetch_optional(&mut *connection)
     .await?
     .ok_or_else(|| ApiError::not_found("message"))?;
-    publish_event(connection, &row.viewer_ids, &Event::MessageUpdated(row.message)).await
+    publish_event(
+        connection,
+        &row.viewer_ids,
+        &Event::MessageUpdated(row.message),
+    )
+    .await
 }
 
 /// Schedules the erasure of the user's message bodies. The conversations are invisible at once,
 /// because the user is.
-pub async fn delete_user_data(connection: &mut PgConnection, user_id: Uuid, now: DateTime<Utc>) -> ApiResult<()> {
+pub async fn delete_user_data(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<()> {
     sqlx::query!(
         "INSERT INTO message_erasures (user_id, erase_at) VALUES ($1, $2) ON CONFLICT DO NOTHING",
         user_id,

@@ -43,8 +43,14 @@ struct MarkReadRequest {
     get, path = "/conversations", tag = "chat", params(PageQuery),
     responses((status = 200, body = Page<Conversation>)),
 )]
-async fn list_conversations(State(state): State<AppState>, viewer: Viewer, pager: Pager) -> ApiResult<Json<Page<Conversation>>> {
-    conversations::list_conversations(&state, viewer.user_id, &pager).await.map(Json)
+async fn list_conversations(
+    State(state): State<AppState>,
+    viewer: Viewer,
+    pager: Pager,
+) -> ApiResult<Json<Page<Conversation>>> {
+    conversations::list_conversations(&state, viewer.user_id, &pager)
+        .await
+        .map(Json)
 }
 
 /// Charges likes unless the users are friends or already have a conversation.
@@ -55,8 +61,11 @@ async fn open_conversation(
     Json(request): Json<OpenConversationRequest>,
 ) -> ApiResult<Json<Conversation>> {
     let (mut connection, now) = (state.pool.acquire().await?, state.now());
-    let conversation_id = opening::open_conversation(&mut connection, viewer.user_id, request, now).await?;
-    conversations::get_conversation(&mut connection, viewer.user_id, conversation_id, now).await.map(Json)
+    let conversation_id =
+        opening::open_conversation(&mut connection, viewer.user_id, request, now).await?;
+    conversations::get_conversation(&mut connection, viewer.user_id, conversation_id, now)
+        .await
+        .map(Json)
 }
 
 #[utoipa::path(
@@ -64,9 +73,20 @@ async fn open_conversation(
     params(("conversation_id" = Uuid, Path)),
     responses((status = 200, body = Conversation)),
 )]
-async fn get_conversation(State(state): State<AppState>, viewer: Viewer, Path(conversation_id): Path<Uuid>) -> ApiResult<Json<Conversation>> {
+async fn get_conversation(
+    State(state): State<AppState>,
+    viewer: Viewer,
+    Path(conversation_id): Path<Uuid>,
+) -> ApiResult<Json<Conversation>> {
     let mut connection = state.pool.acquire().await?;
-    conversations::get_conversation(&mut connection, viewer.user_id, conversation_id, state.now()).await.map(Json)
+    conversations::get_conversation(
+        &mut connection,
+        viewer.user_id,
+        conversation_id,
+        state.now(),
+    )
+    .await
+    .map(Json)
 }
 
 /// 50 messages a page.
@@ -81,7 +101,9 @@ async fn list_messages(
     Path(conversation_id): Path<Uuid>,
     Query(query): Query<HistoryQuery>,
 ) -> ApiResult<Json<Page<Message>>> {
-    messages::list_messages(&state.pool, viewer.user_id, conversation_id, query).await.map(Json)
+    messages::list_messages(&state.pool, viewer.user_id, conversation_id, query)
+        .await
+        .map(Json)
 }
 
 /// The same operation as the `message.send` frame.
@@ -96,7 +118,17 @@ async fn send_message(
     Path(conversation_id): Path<Uuid>,
     Json(SendMessageRequest { client_id, body }): Json<SendMessageRequest>,
 ) -> ApiResult<Json<MessageAck>> {
-    messages::send_message(&state, NewMessage { conversation_id, sender_id: viewer.user_id, client_id, body }).await.map(Json)
+    messages::send_message(
+        &state,
+        NewMessage {
+            conversation_id,
+            sender_id: viewer.user_id,
+            client_id,
+            body,
+        },
+    )
+    .await
+    .map(Json)
 }
 
 /// The same operation as the `message.read` frame.
@@ -111,5 +143,12 @@ async fn mark_messages_read(
     Path(conversation_id): Path<Uuid>,
     Json(request): Json<MarkReadRequest>,
 ) -> ApiResult<Json<ReadMarker>> {
-    read_markers::mark_messages_read(&state.pool, viewer.user_id, conversation_id, request.sequence_number).await.map(Json)
+    read_markers::mark_messages_read(
+        &state.pool,
+        viewer.user_id,
+        conversation_id,
+        request.sequence_number,
+    )
+    .await
+    .map(Json)
 }

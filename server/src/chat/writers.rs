@@ -28,7 +28,10 @@ pub struct ChatRuntime {
 impl Default for ChatRuntime {
     fn default() -> Self {
         let (sender, receiver) = mpsc::channel(MAX_QUEUED_MESSAGES);
-        Self { sender, receiver: Mutex::new(receiver) }
+        Self {
+            sender,
+            receiver: Mutex::new(receiver),
+        }
     }
 }
 
@@ -36,8 +39,12 @@ impl ChatRuntime {
     /// Fails at once with `service_unavailable` when the queue is full or closed.
     pub(super) async fn write_message(&self, message: NewMessage) -> ApiResult<MessageAck> {
         let (reply_sender, reply_receiver) = oneshot::channel();
-        self.sender.try_send((message, reply_sender)).map_err(|error| ApiError::unavailable("message queue", error))?;
-        reply_receiver.await.map_err(|error| ApiError::unavailable("message writer", error))?
+        self.sender
+            .try_send((message, reply_sender))
+            .map_err(|error| ApiError::unavailable("message queue", error))?;
+        reply_receiver
+            .await
+            .map_err(|error| ApiError::unavailable("message writer", error))?
     }
 }
 
@@ -51,7 +58,10 @@ async fn run_writer(state: &AppState) {
         let (messages, reply_senders): (Vec<_>, Vec<_>) = requests.into_iter().unzip();
         metrics::counter!("message_batches_total").increment(1);
         metrics::counter!("message_writes_total").increment(messages.len() as u64);
-        for (reply_sender, result) in reply_senders.into_iter().zip(write_batch(state, &messages).await) {
+        for (reply_sender, result) in reply_senders
+            .into_iter()
+            .zip(write_batch(state, &messages).await)
+        {
             // A client that has disconnected resends, and then receives the original ack.
             let _ = reply_sender.send(result);
         }
@@ -62,7 +72,12 @@ async fn run_writer(state: &AppState) {
 async fn receive_batch(state: &AppState) -> Option<Vec<WriteRequest>> {
     let mut receiver = state.chat.receiver.lock().await;
     let mut requests = Vec::new();
-    if state.shutdown.run_until_cancelled(receiver.recv_many(&mut requests, MAX_BATCH_SIZE)).await.is_none() {
+    if state
+        .shutdown
+        .run_until_cancelled(receiver.recv_many(&mut requests, MAX_BATCH_SIZE))
+        .await
+        .is_none()
+    {
         receiver.close();
         receiver.recv_many(&mut requests, MAX_BATCH_SIZE).await;
     }
@@ -72,19 +87,28 @@ async fn receive_batch(state: &AppState) -> Option<Vec<WriteRequest>> {
 async fn write_batch(state: &AppState, messages: &[NewMessage]) -> Vec<ApiResult<MessageAck>> {
     match commit_messages(state, messages).await {
         Ok(results) => results,
-        Err(error) if error.code == ErrorCode::ServiceUnavailable => vec![Err(error); messages.len()],
+        Err(error) if error.code == ErrorCode::ServiceUnavailable => {
+            vec![Err(error); messages.len()]
+        }
         // One message caused the failure, such as a client_id that another transaction stored
         // concurrently in a different conversation. A transaction per message isolates it.
         Err(_) => {
             let mut results = Vec::with_capacity(messages.len());
             for message in messages {
-                results.extend(commit_messages(state, slice::from_ref(message)).await.unwrap_or_else(|error| vec![Err(error)]));
+                results.extend(
+                    commit_messages(state, slice::from_ref(message))
+                        .await
+                        .unwrap_or_else(|error| vec![Err(error)]),
+                );
             }
             results
         }
     }
 }
 
-async fn commit_messages(state: &AppState, messages: &[NewMessage]) -> ApiResult<Vec<ApiResult<MessageAck>>> {
+async fn commit_messages(
+    state: &AppState,
+    messages: &[NewMessage],
+) -> ApiResult<Vec<ApiResult<MessageAck>>> {
     store_messages(&mut *state.pool.acquire().await?, messages, state.now()).await
 }

@@ -33,5 +33,10 @@ pub enum PushOutcome {
 pub trait PushService: Send + Sync {
     /// Sends to one device. An error is retried with backoff and logged, so it must not
     /// contain the token.
-    async fn send(&self, user_id: Uuid, device: &DeviceToken, notification: &Notification) -> anyhow::Result<PushOutcome>;
+    async fn send(
+        &self,
+        user_id: Uuid,
+        device: &DeviceToken,
+        notification: &Notification,
+    ) -> anyhow::Result<PushOutcome>;
 }

@@ -30,7 +30,11 @@ pub struct PushJob {
 
 /// Sends the in-app event and the push when the caller's transaction commits. Skips the actor
 /// and everyone who cannot see the actor. A user who disabled the type gets only a state change.
-pub async fn notify_users(connection: &mut PgConnection, recipient_ids: &[Uuid], notification: Notification) -> ApiResult<()> {
+pub async fn notify_users(
+    connection: &mut PgConnection,
+    recipient_ids: &[Uuid],
+    notification: Notification,
+) -> ApiResult<()> {
     let recipients = sqlx::query!(
         r#"SELECT user_id AS "user_id!", is_enabled AS "is_enabled!", push_session_ids AS "push_session_ids!"
            FROM notification_recipients($1, $2) WHERE user_id = ANY($3)"#,
@@ -47,17 +51,26 @@ pub async fn notify_users(connection: &mut PgConnection, recipient_ids: &[Uuid],
 
     let events = [
         AddressedEvent {
-            user_ids: recipients.iter().map(|recipient| recipient.user_id).collect(),
+            user_ids: recipients
+                .iter()
+                .map(|recipient| recipient.user_id)
+                .collect(),
             event: Event::StateChanged(notification.notification_type.list_changed_resources()),
         },
         AddressedEvent {
-            user_ids: enabled_recipients.clone().map(|recipient| recipient.user_id).collect(),
+            user_ids: enabled_recipients
+                .clone()
+                .map(|recipient| recipient.user_id)
+                .collect(),
             event: Event::Notification(notification.clone()),
         },
     ];
     let pushes = enabled_recipients
         .flat_map(|recipient| &recipient.push_session_ids)
-        .map(|&session_id| PushJob { session_id, notification: notification.clone() })
+        .map(|&session_id| PushJob {
+            session_id,
+            notification: notification.clone(),
+        })
         .collect();
     publish_events(connection, &events).await?;
     enqueue_pushes(connection, pushes).await
@@ -89,13 +102,21 @@ pub async fn send_push(state: &AppState, job: &PushJob) -> ApiResult<()> {
         return Ok(());
     };
 
-    let device = DeviceToken { token: row.token, platform: row.platform };
-    let outcome = timeout(PUSH_TIMEOUT, push_service.send(row.user_id, &device, &job.notification))
-        .await
-        .unwrap_or_else(|elapsed| Err(elapsed.into()))
-        .map_err(|error| ApiError::unavailable("push service", error))?;
+    let device = DeviceToken {
+        token: row.token,
+        platform: row.platform,
+    };
+    let outcome = timeout(
+        PUSH_TIMEOUT,
+        push_service.send(row.user_id, &device, &job.notification),
+    )
+    .await
+    .unwrap_or_else(|elapsed| Err(elapsed.into()))
+    .map_err(|error| ApiError::unavailable("push service", error))?;
     if outcome == PushOutcome::TokenExpired {
-        sqlx::query!("DELETE FROM device_tokens WHERE token = $1", device.token).execute(&state.pool).await?;
+        sqlx::query!("DELETE FROM device_tokens WHERE token = $1", device.token)
+            .execute(&state.pool)
+            .await?;
     }
     Ok(())
 }

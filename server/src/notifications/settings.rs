@@ -21,7 +21,10 @@ pub(super) struct NotificationSwitch {
     is_enabled: bool,
 }
 
-pub(super) async fn load_settings(state: &AppState, user_id: Uuid) -> ApiResult<NotificationSettings> {
+pub(super) async fn load_settings(
+    state: &AppState,
+    user_id: Uuid,
+) -> ApiResult<NotificationSettings> {
     let disabled_types = sqlx::query_scalar!(
         r#"SELECT notification_type AS "notification_type: NotificationType"
            FROM disabled_notifications WHERE user_id = $1 ORDER BY notification_type"#,
@@ -29,10 +32,17 @@ pub(super) async fn load_settings(state: &AppState, user_id: Uuid) -> ApiResult<
     )
     .fetch_all(&state.pool)
     .await?;
-    Ok(NotificationSettings { is_push_available: state.services.push_service.is_some(), disabled_types })
+    Ok(NotificationSettings {
+        is_push_available: state.services.push_service.is_some(),
+        disabled_types,
+    })
 }
 
-pub(super) async fn save_switch(pool: &PgPool, user_id: Uuid, switch: NotificationSwitch) -> ApiResult<()> {
+pub(super) async fn save_switch(
+    pool: &PgPool,
+    user_id: Uuid,
+    switch: NotificationSwitch,
+) -> ApiResult<()> {
     let query = if switch.is_enabled {
         sqlx::query!(
             "DELETE FROM disabled_notifications WHERE user_id = $1 AND notification_type = $2",
@@ -52,6 +62,11 @@ pub(super) async fn save_switch(pool: &PgPool, user_id: Uuid, switch: Notificati
 
 /// Removes the switches. Device tokens are deleted with the user's sessions.
 pub async fn delete_user_data(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
-    sqlx::query!("DELETE FROM disabled_notifications WHERE user_id = $1", user_id).execute(connection).await?;
+    sqlx::query!(
+        "DELETE FROM disabled_notifications WHERE user_id = $1",
+        user_id
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }

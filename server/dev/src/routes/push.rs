@@ -18,7 +18,10 @@ struct PushQuery {
     user_id: Option<Uuid>,
 }
 
-async fn list_pushes(Extension(dev): Extension<DevState>, Query(query): Query<PushQuery>) -> Json<Value> {
+async fn list_pushes(
+    Extension(dev): Extension<DevState>,
+    Query(query): Query<PushQuery>,
+) -> Json<Value> {
     let mut sends = dev.push.list_sends();
     sends.retain(|send| query.user_id.is_none_or(|user_id| send.user_id == user_id));
     Json(json!({ "items": sends }))

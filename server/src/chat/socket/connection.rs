@@ -36,14 +36,30 @@ pub(super) struct SocketConnection {
 }
 
 pub(super) async fn authenticate_viewer(state: &AppState, token: &str) -> ApiResult<Viewer> {
-    authenticate_token(&mut *state.pool.acquire().await?, token, state.now()).await?.try_into()
+    authenticate_token(&mut *state.pool.acquire().await?, token, state.now())
+        .await?
+        .try_into()
 }
 
 // Database futures are boxed: inline, their size would be part of every idle socket's task.
 impl SocketConnection {
-    pub(super) fn new(state: AppState, socket: WebSocket, subscription: Subscription, user_id: Uuid, token: String) -> Self {
+    pub(super) fn new(
+        state: AppState,
+        socket: WebSocket,
+        subscription: Subscription,
+        user_id: Uuid,
+        token: String,
+    ) -> Self {
         let now = Instant::now();
-        Self { state, socket, subscription, user_id, token, last_received_at: now, last_authenticated_at: now }
+        Self {
+            state,
+            socket,
+            subscription,
+            user_id,
+            token,
+            last_received_at: now,
+            last_authenticated_at: now,
+        }
     }
 
     pub(super) async fn serve(&mut self) {
@@ -82,9 +98,15 @@ impl SocketConnection {
     async fn handle_event(&mut self, event: &Event) -> Result<(), CloseReason> {
         let frame = match event.clone() {
             Event::SessionsChanged => return self.check_session().await,
-            Event::MessageCreated { message, should_notify_recipient } => {
+            Event::MessageCreated {
+                message,
+                should_notify_recipient,
+            } => {
                 let should_notify = should_notify_recipient && message.sender_id != self.user_id;
-                ServerFrame::MessageNew(DeliveredMessage { message, should_notify })
+                ServerFrame::MessageNew(DeliveredMessage {
+                    message,
+                    should_notify,
+                })
             }
             Event::MessageUpdated(message) => ServerFrame::MessageUpdated(message),
             Event::MessagesRead(marker) => ServerFrame::MessageRead(marker),
@@ -94,7 +116,10 @@ impl SocketConnection {
         self.send_frame(frame).await
     }
 
-    async fn handle_socket_message(&mut self, message: WebSocketMessage) -> Result<(), CloseReason> {
+    async fn handle_socket_message(
+        &mut self,
+        message: WebSocketMessage,
+    ) -> Result<(), CloseReason> {
         self.last_received_at = Instant::now();
         let text = match message {
             WebSocketMessage::Text(text) => text,
@@ -108,13 +133,19 @@ impl SocketConnection {
         match execute_frame(&self.state, self.user_id, &text).await {
             Ok(None) => Ok(()),
             Ok(Some(reply)) => self.send_frame(reply).await,
-            Err(error) => self.send_frame(ServerFrame::Error(FrameError::for_frame(&text, error))).await,
+            Err(error) => {
+                self.send_frame(ServerFrame::Error(FrameError::for_frame(&text, error)))
+                    .await
+            }
         }
     }
 
     async fn check_session(&mut self) -> Result<(), CloseReason> {
         self.last_authenticated_at = Instant::now();
-        match Box::pin(authenticate_viewer(&self.state, &self.token)).await.map_err(|error| error.code) {
+        match Box::pin(authenticate_viewer(&self.state, &self.token))
+            .await
+            .map_err(|error| error.code)
+        {
             Ok(_) => Ok(()),
             Err(ErrorCode::Unauthenticated) => Err(CloseReason::SessionRevoked),
             Err(ErrorCode::AccountSuspended) => Err(CloseReason::AccountSuspended),
@@ -127,7 +158,8 @@ impl SocketConnection {
         if self.last_received_at.elapsed() >= IDLE_TIMEOUT {
             return Err(CloseReason::IdleTimeout);
         }
-        self.write_message(WebSocketMessage::Ping(Bytes::new())).await
+        self.write_message(WebSocketMessage::Ping(Bytes::new()))
+            .await
     }
 
     async fn send_frame(&mut self, frame: ServerFrame) -> Result<(), CloseReason> {
@@ -147,7 +179,9 @@ impl SocketConnection {
             // Sends the queued reply to the client's close frame.
             return self.socket.flush().await;
         }
-        self.socket.send(WebSocketMessage::Close(Some(reason.into()))).await?;
+        self.socket
+            .send(WebSocketMessage::Close(Some(reason.into())))
+            .await?;
         // Closing with unread input resets the connection, which can discard the close frame.
         while self.socket.recv().await.transpose()?.is_some() {}
         Ok(())
@@ -155,15 +189,41 @@ impl SocketConnection {
 }
 
 /// Returns the reply, if the frame has one.
-async fn execute_frame(state: &AppState, user_id: Uuid, text: &str) -> ApiResult<Option<ServerFrame>> {
+async fn execute_frame(
+    state: &AppState,
+    user_id: Uuid,
+    text: &str,
+) -> ApiResult<Option<ServerFrame>> {
     state.rate_limits.requests.check_user(user_id)?;
     match ClientFrame::parse(text)? {
-        ClientFrame::MessageSend { client_id, conversation_id, body } => {
-            let ack = send_message(state, NewMessage { conversation_id, sender_id: user_id, client_id, body }).await?;
+        ClientFrame::MessageSend {
+            client_id,
+            conversation_id,
+            body,
+        } => {
+            let ack = send_message(
+                state,
+                NewMessage {
+                    conversation_id,
+                    sender_id: user_id,
+                    client_id,
+                    body,
+                },
+            )
+            .await?;
             Ok(Some(ServerFrame::MessageAck(ack)))
         }
-        ClientFrame::MessageRead { conversation_id, sequence_number } => {
-            Box::pin(mark_messages_read(&state.pool, user_id, conversation_id, sequence_number)).await?;
+        ClientFrame::MessageRead {
+            conversation_id,
+            sequence_number,
+        } => {
+            Box::pin(mark_messages_read(
+                &state.pool,
+                user_id,
+                conversation_id,
+                sequence_number,
+            ))
+            .await?;
             Ok(None)
         }
         ClientFrame::Ping => Ok(Some(ServerFrame::Pong)),

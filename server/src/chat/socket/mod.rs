@@ -44,7 +44,10 @@ async fn open_socket(
     upgrade: Result<WebSocketUpgrade, WebSocketUpgradeRejection>,
 ) -> ApiResult<Response> {
     let token = find_protocol_token(&headers).ok_or_else(|| {
-        ApiError::new(ErrorCode::Unauthenticated, "Sec-WebSocket-Protocol must include bearer.<token>")
+        ApiError::new(
+            ErrorCode::Unauthenticated,
+            "Sec-WebSocket-Protocol must include bearer.<token>",
+        )
     })?;
     let user_id = authenticate_viewer(&state, token).await?.user_id;
     state.rate_limits.requests.check_user(user_id)?;
@@ -64,7 +67,9 @@ async fn open_socket(
         .max_frame_size(MAX_FRAME_BYTES)
         .max_message_size(MAX_FRAME_BYTES)
         .on_upgrade(move |socket| async move {
-            SocketConnection::new(state, socket, subscription, user_id, token).serve().await;
+            SocketConnection::new(state, socket, subscription, user_id, token)
+                .serve()
+                .await;
             drop(shutdown_guard);
         }))
 }

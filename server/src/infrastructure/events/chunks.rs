@@ -53,7 +53,11 @@ mod tests {
 
     #[test]
     fn assembler_restores_consecutive_payloads() {
-        let payloads = ["虎 ⚾🐯".repeat(3000), "x".repeat(MAX_CHUNK_TEXT_BYTES), "[]".to_owned()];
+        let payloads = [
+            "虎 ⚾🐯".repeat(3000),
+            "x".repeat(MAX_CHUNK_TEXT_BYTES),
+            "[]".to_owned(),
+        ];
         let mut assembler = PayloadAssembler::default();
 
         let restored: Vec<_> = payloads

@@ -42,19 +42,29 @@ impl EventHub {
     pub async fn subscribe_user(&self, user_id: Uuid) -> ApiResult<Subscription> {
         let mut listener_state = self.is_listening.subscribe();
         // The guard delays `close_subscriptions` until this subscription is registered.
-        let _listening_guard = timeout(LISTENER_WAIT_TIMEOUT, listener_state.wait_for(|is_listening| *is_listening))
-            .await
-            .map_err(|error| ApiError::unavailable("event listener", error))?;
+        let _listening_guard = timeout(
+            LISTENER_WAIT_TIMEOUT,
+            listener_state.wait_for(|is_listening| *is_listening),
+        )
+        .await
+        .map_err(|error| ApiError::unavailable("event listener", error))?;
 
         let mut senders = self.lock_senders();
         let user_senders = senders.entry(user_id).or_default();
         if user_senders.len() >= MAX_SOCKETS_PER_USER {
-            return Err(ApiError::rate_limited("sockets per user", SOCKET_LIMIT_RETRY_DELAY));
+            return Err(ApiError::rate_limited(
+                "sockets per user",
+                SOCKET_LIMIT_RETRY_DELAY,
+            ));
         }
         let (sender, receiver) = mpsc::channel(MAX_BUFFERED_EVENTS);
         user_senders.push(sender);
         metrics::gauge!("websocket_connections").increment(1);
-        Ok(Subscription { hub: self.clone(), user_id, receiver })
+        Ok(Subscription {
+            hub: self.clone(),
+            user_id,
+            receiver,
+        })
     }
 
     pub(super) fn accept_subscriptions(&self) {
@@ -121,7 +131,10 @@ mod tests {
         let mut subscription = hub.subscribe_user(USER_ID).await.unwrap();
 
         for _ in 0..MAX_BUFFERED_EVENTS + 1 {
-            hub.dispatch_event(AddressedEvent { user_ids: vec![USER_ID], event: Event::SessionsChanged });
+            hub.dispatch_event(AddressedEvent {
+                user_ids: vec![USER_ID],
+                event: Event::SessionsChanged,
+            });
         }
 
         let mut event_count = 0;

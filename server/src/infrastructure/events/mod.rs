@@ -37,7 +37,10 @@ pub enum Resource {
 
 #[derive(Clone, Debug, Serialize, Deserialize)]
 pub enum Event {
-    MessageCreated { message: Message, should_notify_recipient: bool },
+    MessageCreated {
+        message: Message,
+        should_notify_recipient: bool,
+    },
     MessageUpdated(Message),
     MessagesRead(ReadMarker),
     Notification(Notification),
@@ -53,15 +56,29 @@ pub struct AddressedEvent {
 }
 
 /// Delivered when the caller's transaction commits.
-pub async fn publish_event(connection: &mut PgConnection, user_ids: &[Uuid], event: &Event) -> ApiResult<()> {
+pub async fn publish_event(
+    connection: &mut PgConnection,
+    user_ids: &[Uuid],
+    event: &Event,
+) -> ApiResult<()> {
     if user_ids.is_empty() {
         return Ok(());
     }
-    publish_events(connection, &[AddressedEvent { user_ids: user_ids.to_vec(), event: event.clone() }]).await
+    publish_events(
+        connection,
+        &[AddressedEvent {
+            user_ids: user_ids.to_vec(),
+            event: event.clone(),
+        }],
+    )
+    .await
 }
 
 /// Publishes `events`, of any total size, in order and with one statement.
-pub async fn publish_events(connection: &mut PgConnection, events: &[AddressedEvent]) -> ApiResult<()> {
+pub async fn publish_events(
+    connection: &mut PgConnection,
+    events: &[AddressedEvent],
+) -> ApiResult<()> {
     let json = serde_json::to_string(events).map_err(ApiError::internal)?;
     sqlx::query!(
         "SELECT pg_notify($1, chunk) FROM unnest($2::text[]) chunk",

@@ -9,17 +9,29 @@ use crate::support::{TestServer, TestUser, socket::TestSocket};
 async fn expect_no_access(user: &TestUser, conversation_id: &str) {
     let path = format!("/conversations/{conversation_id}");
     user.get(&path).await.expect_error(404, "not_found");
-    user.get(&format!("{path}/messages")).await.expect_error(404, "not_found");
-    user.post(&format!("{path}/read"), json!({"sequence_number": 1})).await.expect_error(404, "not_found");
-    request_message(user, conversation_id, "refused").await.expect_error(404, "not_found");
-    let reply = TestSocket::connect(user).await.send_message(conversation_id, "refused").await;
+    user.get(&format!("{path}/messages"))
+        .await
+        .expect_error(404, "not_found");
+    user.post(&format!("{path}/read"), json!({"sequence_number": 1}))
+        .await
+        .expect_error(404, "not_found");
+    request_message(user, conversation_id, "refused")
+        .await
+        .expect_error(404, "not_found");
+    let reply = TestSocket::connect(user)
+        .await
+        .send_message(conversation_id, "refused")
+        .await;
     assert_eq!(reply["code"], "not_found");
     assert!(user.list_items("/conversations").await.is_empty());
     assert_eq!(get_unread_count(user).await, 0);
 }
 
 async fn list_stored_bodies(pool: &PgPool) -> Vec<Option<String>> {
-    sqlx::query_scalar("SELECT body FROM messages ORDER BY sequence_number").fetch_all(pool).await.unwrap()
+    sqlx::query_scalar("SELECT body FROM messages ORDER BY sequence_number")
+        .fetch_all(pool)
+        .await
+        .unwrap()
 }
 
 #[sqlx::test(migrations = false)]
@@ -30,7 +42,10 @@ async fn user_cannot_read_or_write_another_pairs_conversation(pool: PgPool) {
 
     expect_no_access(&server.create_user().await, &chat.id).await;
 
-    assert_eq!(list_message_bodies(&chat.recipient, &chat.id).await, ["private"]);
+    assert_eq!(
+        list_message_bodies(&chat.recipient, &chat.id).await,
+        ["private"]
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -42,7 +57,10 @@ async fn socket_receives_nothing_of_another_pairs_conversation(pool: PgPool) {
     post_message(&other_chat.opener, &other_chat.id, "private").await;
     post_message(&own_chat.opener, &own_chat.id, "own").await;
 
-    assert_eq!(socket.receive_frame_of_type("message.new").await["body"], "own");
+    assert_eq!(
+        socket.receive_frame_of_type("message.new").await["body"],
+        "own"
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -56,7 +74,9 @@ async fn block_removes_the_conversation_for_both_users(pool: PgPool) {
 
     expect_no_access(&chat.opener, &chat.id).await;
     expect_no_access(&chat.recipient, &chat.id).await;
-    request_conversation(&chat.opener, &chat.recipient, 3).await.expect_error(404, "not_found");
+    request_conversation(&chat.opener, &chat.recipient, 3)
+        .await
+        .expect_error(404, "not_found");
 }
 
 #[sqlx::test(migrations = false)]
@@ -78,12 +98,20 @@ async fn hidden_message_loses_its_body_live_and_in_history(pool: PgPool) {
     let mut socket = TestSocket::connect(&chat.recipient).await;
 
     let message_id = ack["id"].as_str().unwrap().parse().unwrap();
-    set_message_hidden(&mut pool.acquire().await.unwrap(), message_id, true).await.unwrap();
+    set_message_hidden(&mut pool.acquire().await.unwrap(), message_id, true)
+        .await
+        .unwrap();
 
     let frame = socket.receive_frame_of_type("message.updated").await;
     assert_eq!((&frame["id"], &frame["body"]), (&ack["id"], &json!(null)));
-    assert_eq!(list_message_bodies(&chat.recipient, &chat.id).await, [json!(null)]);
-    assert_eq!(get_conversation(&chat.recipient, &chat.id).await["last_message"]["body"], json!(null));
+    assert_eq!(
+        list_message_bodies(&chat.recipient, &chat.id).await,
+        [json!(null)]
+    );
+    assert_eq!(
+        get_conversation(&chat.recipient, &chat.id).await["last_message"]["body"],
+        json!(null)
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -96,9 +124,15 @@ async fn deleted_users_message_bodies_are_erased_after_30_days(pool: PgPool) {
 
     server.clock.advance_time(TimeDelta::days(29));
     server.run_scheduled_jobs().await;
-    assert_eq!(list_stored_bodies(&pool).await, [Some("erased".to_owned()), Some("kept".to_owned())]);
+    assert_eq!(
+        list_stored_bodies(&pool).await,
+        [Some("erased".to_owned()), Some("kept".to_owned())]
+    );
 
     server.clock.advance_time(TimeDelta::days(1));
     server.run_scheduled_jobs().await;
-    assert_eq!(list_stored_bodies(&pool).await, [None, Some("kept".to_owned())]);
+    assert_eq!(
+        list_stored_bodies(&pool).await,
+        [None, Some("kept".to_owned())]
+    );
 }

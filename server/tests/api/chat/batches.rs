@@ -23,8 +23,17 @@ fn build_message(chat: &TestChat, sender: &TestUser, body: &str) -> NewMessage {
 /// Returns the sequence number or the error code of each message.
 async fn store_batch(server: &TestServer, messages: &[NewMessage]) -> Vec<Result<i64, ErrorCode>> {
     let mut connection = server.app.pool.acquire().await.unwrap();
-    let results = store_messages(&mut connection, messages, server.app.now()).await.unwrap();
-    results.into_iter().map(|result| result.map(|ack| ack.sequence_number).map_err(|error| error.code)).collect()
+    let results = store_messages(&mut connection, messages, server.app.now())
+        .await
+        .unwrap();
+    results
+        .into_iter()
+        .map(|result| {
+            result
+                .map(|ack| ack.sequence_number)
+                .map_err(|error| error.code)
+        })
+        .collect()
 }
 
 #[sqlx::test(migrations = false)]
@@ -39,9 +48,13 @@ async fn batch_numbers_and_counts_each_conversation_separately(pool: PgPool) {
         build_message(&first, &first.opener, "d"),
     ];
 
-    assert_eq!(store_batch(&server, &messages).await, [Ok(2), Ok(1), Ok(3), Ok(4)]);
+    assert_eq!(
+        store_batch(&server, &messages).await,
+        [Ok(2), Ok(1), Ok(3), Ok(4)]
+    );
 
-    let unread_counts = join_all([&first.recipient, &first.opener, &second.recipient].map(get_unread_count)).await;
+    let unread_counts =
+        join_all([&first.recipient, &first.opener, &second.recipient].map(get_unread_count)).await;
     assert_eq!(unread_counts, [3, 1, 1]);
 }
 
@@ -50,9 +63,16 @@ async fn duplicate_within_a_batch_leaves_no_gap(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let chat = create_chat(&server).await;
     let original = build_message(&chat, &chat.opener, "a");
-    let duplicate = NewMessage { body: "a".to_owned(), ..original };
+    let duplicate = NewMessage {
+        body: "a".to_owned(),
+        ..original
+    };
 
-    let results = store_batch(&server, &[original, duplicate, build_message(&chat, &chat.opener, "b")]).await;
+    let results = store_batch(
+        &server,
+        &[original, duplicate, build_message(&chat, &chat.opener, "b")],
+    )
+    .await;
 
     assert_eq!(results, [Ok(1), Ok(1), Ok(2)]);
 }
@@ -70,19 +90,37 @@ async fn refusals_do_not_affect_the_rest_of_a_batch(pool: PgPool) {
 
     let results = store_batch(&server, &messages).await;
 
-    assert_eq!(results, [Err(ErrorCode::NotFound), Err(ErrorCode::AccountSuspended), Ok(1)]);
+    assert_eq!(
+        results,
+        [
+            Err(ErrorCode::NotFound),
+            Err(ErrorCode::AccountSuspended),
+            Ok(1)
+        ]
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn database_error_of_one_message_fails_no_other_message(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let chat = create_chat(&server).await;
-    sqlx::query("ALTER TABLE messages ADD CHECK (body <> 'invalid')").execute(&pool).await.unwrap();
+    sqlx::query("ALTER TABLE messages ADD CHECK (body <> 'invalid')")
+        .execute(&pool)
+        .await
+        .unwrap();
     let bodies = ["valid", "invalid", "valid"].repeat(10);
 
-    let responses = join_all(bodies.iter().map(|body| request_message(&chat.opener, &chat.id, body))).await;
+    let responses = join_all(
+        bodies
+            .iter()
+            .map(|body| request_message(&chat.opener, &chat.id, body)),
+    )
+    .await;
 
     let statuses: Vec<_> = responses.iter().map(|response| response.status).collect();
     assert_eq!(statuses, [200, 500, 200].repeat(10));
-    assert_eq!(get_conversation(&chat.opener, &chat.id).await["last_sequence_number"], 20);
+    assert_eq!(
+        get_conversation(&chat.opener, &chat.id).await["last_sequence_number"],
+        20
+    );
 }

@@ -11,17 +11,27 @@ async fn sign_out_closes_only_that_sessions_socket(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let chat = create_chat(&server).await;
     let mut signed_out_socket = TestSocket::connect(&chat.opener).await;
-    let mut other_socket = TestSocket::connect(&create_second_session(&server, &chat.opener).await.client).await;
+    let mut other_socket =
+        TestSocket::connect(&create_second_session(&server, &chat.opener).await.client).await;
 
-    chat.opener.post("/auth/logout", json!({})).await.expect_success();
+    chat.opener
+        .post("/auth/logout", json!({}))
+        .await
+        .expect_success();
 
     signed_out_socket.expect_close(4401).await;
-    assert_eq!(other_socket.send_message(&chat.id, "still here").await["type"], "message.ack");
+    assert_eq!(
+        other_socket.send_message(&chat.id, "still here").await["type"],
+        "message.ack"
+    );
 }
 
 #[sqlx::test(migrations = false)]
 async fn suspension_closes_the_socket_on_another_instance(pool: PgPool) {
-    let (first_server, second_server) = (TestServer::start(&pool).await, TestServer::start(&pool).await);
+    let (first_server, second_server) = (
+        TestServer::start(&pool).await,
+        TestServer::start(&pool).await,
+    );
     let user = first_server.create_user().await;
     let mut socket = TestSocket::connect(&user).await;
 
@@ -48,7 +58,10 @@ async fn lost_listener_connection_resynchronizes_sockets_and_recovers(pool: PgPo
     socket.expect_close(4409).await;
     let mut socket = TestSocket::connect(&chat.recipient).await;
     post_message(&chat.opener, &chat.id, "after the outage").await;
-    assert_eq!(socket.receive_frame_of_type("message.new").await["body"], "after the outage");
+    assert_eq!(
+        socket.receive_frame_of_type("message.new").await["body"],
+        "after the outage"
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -59,5 +72,8 @@ async fn shutdown_closes_sockets_and_ends_every_task(pool: PgPool) {
     server.app.shutdown.cancel();
 
     socket.expect_close(1001).await;
-    wait_until("all tasks to end", async || server.app.tasks.is_empty().then_some(())).await;
+    wait_until("all tasks to end", async || {
+        server.app.tasks.is_empty().then_some(())
+    })
+    .await;
 }

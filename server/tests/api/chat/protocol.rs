@@ -16,8 +16,16 @@ use crate::support::{
 async fn handshake_refuses_a_missing_or_unknown_token(pool: PgPool) {
     let server = TestServer::start(&pool).await;
 
-    assert_eq!(TestSocket::try_connect(&server.client).await.err(), Some(401));
-    assert_eq!(TestSocket::try_connect(&server.client.with_token("unknown")).await.err(), Some(401));
+    assert_eq!(
+        TestSocket::try_connect(&server.client).await.err(),
+        Some(401)
+    );
+    assert_eq!(
+        TestSocket::try_connect(&server.client.with_token("unknown"))
+            .await
+            .err(),
+        Some(401)
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -25,9 +33,20 @@ async fn malformed_frame_gets_an_error_and_the_socket_stays_open(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let mut socket = TestSocket::connect(&server.create_user().await.client).await;
 
-    for text in ["", "{", "[]", "null", r#"{"type":"unknown"}"#, r#"{"type":"message.send"}"#] {
+    for text in [
+        "",
+        "{",
+        "[]",
+        "null",
+        r#"{"type":"unknown"}"#,
+        r#"{"type":"message.send"}"#,
+    ] {
         socket.send_raw(text).await;
-        assert_eq!(socket.receive_reply().await["code"], "malformed_request", "frame: {text}");
+        assert_eq!(
+            socket.receive_reply().await["code"],
+            "malformed_request",
+            "frame: {text}"
+        );
     }
 
     socket.send_frame(&json!({"type": "ping"})).await;
@@ -42,7 +61,10 @@ async fn error_of_a_malformed_send_carries_its_client_id(pool: PgPool) {
 
     socket.send_frame(&frame).await;
 
-    assert_eq!(socket.receive_reply().await["client_id"], frame["client_id"]);
+    assert_eq!(
+        socket.receive_reply().await["client_id"],
+        frame["client_id"]
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -50,9 +72,15 @@ async fn blank_body_gets_a_field_error_frame(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let chat = create_chat(&server).await;
 
-    let reply = TestSocket::connect(&chat.opener).await.send_message(&chat.id, " ").await;
+    let reply = TestSocket::connect(&chat.opener)
+        .await
+        .send_message(&chat.id, " ")
+        .await;
 
-    assert_eq!((&reply["code"], &reply["field_errors"]), (&json!("validation_failed"), &json!({"body": "required"})));
+    assert_eq!(
+        (&reply["code"], &reply["field_errors"]),
+        (&json!("validation_failed"), &json!({"body": "required"}))
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -84,7 +112,10 @@ async fn socket_over_the_per_user_limit_is_refused_until_one_closes(pool: PgPool
 
     sockets.pop();
 
-    wait_until("a handshake to succeed", async || TestSocket::try_connect(&user).await.ok()).await;
+    wait_until("a handshake to succeed", async || {
+        TestSocket::try_connect(&user).await.ok()
+    })
+    .await;
 }
 
 #[sqlx::test(migrations = false)]
@@ -103,5 +134,8 @@ async fn send_over_the_message_rate_limit_gets_a_retry_delay(pool: PgPool) {
     };
 
     assert!(ack_count >= 120, "refused after {ack_count} messages");
-    assert_eq!((&error["code"], &error["retry_after_seconds"]), (&json!("rate_limited"), &json!(1)));
+    assert_eq!(
+        (&error["code"], &error["retry_after_seconds"]),
+        (&json!("rate_limited"), &json!(1))
+    );
 }

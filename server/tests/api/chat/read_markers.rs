@@ -22,7 +22,10 @@ async fn unread_count_is_the_partners_messages_after_the_read_position(pool: PgP
     mark_read(&chat.recipient, &chat.id, 2).await;
 
     assert_eq!(get_unread_count(&chat.recipient).await, 1);
-    assert_eq!(get_conversation(&chat.opener, &chat.id).await["partner_read_sequence_number"], 2);
+    assert_eq!(
+        get_conversation(&chat.opener, &chat.id).await["partner_read_sequence_number"],
+        2
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -33,7 +36,11 @@ async fn read_marker_reaches_the_partner_and_the_readers_other_device(pool: PgPo
     let mut other_device = TestSocket::connect(&chat.recipient).await;
     let mut reader = TestSocket::connect(&chat.recipient).await;
 
-    reader.send_frame(&json!({"type": "message.read", "conversation_id": chat.id, "sequence_number": 3})).await;
+    reader
+        .send_frame(
+            &json!({"type": "message.read", "conversation_id": chat.id, "sequence_number": 3}),
+        )
+        .await;
 
     let expected_frame = json!({
         "type": "message.read",
@@ -42,8 +49,14 @@ async fn read_marker_reaches_the_partner_and_the_readers_other_device(pool: PgPo
         "sequence_number": 3,
         "unread_count": 0,
     });
-    assert_eq!(partner.receive_frame_of_type("message.read").await, expected_frame);
-    assert_eq!(other_device.receive_frame_of_type("message.read").await, expected_frame);
+    assert_eq!(
+        partner.receive_frame_of_type("message.read").await,
+        expected_frame
+    );
+    assert_eq!(
+        other_device.receive_frame_of_type("message.read").await,
+        expected_frame
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -52,7 +65,10 @@ async fn read_position_never_moves_backward(pool: PgPool) {
     let chat = create_chat_with_3_messages(&server).await;
     mark_read(&chat.recipient, &chat.id, 3).await;
 
-    assert_eq!(mark_read(&chat.recipient, &chat.id, 1).await["sequence_number"], 3);
+    assert_eq!(
+        mark_read(&chat.recipient, &chat.id, 1).await["sequence_number"],
+        3
+    );
     assert_eq!(get_unread_count(&chat.recipient).await, 0);
 }
 
@@ -61,5 +77,8 @@ async fn read_position_never_passes_the_last_message(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let chat = create_chat_with_3_messages(&server).await;
 
-    assert_eq!(mark_read(&chat.recipient, &chat.id, i64::MAX).await["sequence_number"], 3);
+    assert_eq!(
+        mark_read(&chat.recipient, &chat.id, i64::MAX).await["sequence_number"],
+        3
+    );
 }

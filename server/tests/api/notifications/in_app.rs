@@ -18,7 +18,10 @@ async fn switches_are_stored_per_type(pool: PgPool) {
     set_switch(&user, "like", true).await;
 
     let settings = user.get("/me/notification-settings").await.expect_success();
-    assert_eq!(settings, json!({"is_push_available": true, "disabled_types": ["comment"]}));
+    assert_eq!(
+        settings,
+        json!({"is_push_available": true, "disabled_types": ["comment"]})
+    );
 }
 
 #[sqlx::test(migrations = false)]
@@ -64,6 +67,9 @@ async fn message_switch_controls_should_notify(pool: PgPool) {
     for is_enabled in [false, true] {
         set_switch(&chat.recipient, "message", is_enabled).await;
         post_message(&chat.opener, &chat.id, "hello").await;
-        assert_eq!(socket.receive_frame_of_type("message.new").await["should_notify"], is_enabled);
+        assert_eq!(
+            socket.receive_frame_of_type("message.new").await["should_notify"],
+            is_enabled
+        );
     }
 }

@@ -4,13 +4,22 @@ use tonaseki_dev::recorded_push::PushRecord;
 use crate::support::{ApiClient, TestServer, wait_until};
 
 pub async fn register_device(client: &ApiClient, token: &str) {
-    client.put("/me/device-token", json!({"token": token, "platform": "ios"})).await.expect_success();
+    client
+        .put(
+            "/me/device-token",
+            json!({"token": token, "platform": "ios"}),
+        )
+        .await
+        .expect_success();
 }
 
 /// Returns the settings.
 pub async fn set_switch(client: &ApiClient, notification_type: &str, is_enabled: bool) -> Value {
     let switch = json!({"notification_type": notification_type, "is_enabled": is_enabled});
-    client.put("/me/notification-settings", switch).await.expect_success()
+    client
+        .put("/me/notification-settings", switch)
+        .await
+        .expect_success()
 }
 
 /// Waits until every queued job has run, then returns the recorded pushes, newest first.

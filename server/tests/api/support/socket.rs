@@ -16,14 +16,18 @@ pub struct TestSocket(WebSocketStream<MaybeTlsStream<TcpStream>>);
 impl TestSocket {
     /// Returns after the `ready` frame.
     pub async fn connect(client: &ApiClient) -> Self {
-        let mut socket = Self::try_connect(client).await.expect("handshake was refused with this status");
+        let mut socket = Self::try_connect(client)
+            .await
+            .expect("handshake was refused with this status");
         assert_eq!(socket.receive_frame().await, json!({"type": "ready"}));
         socket
     }
 
     /// The error is the HTTP status of a refused handshake.
     pub async fn try_connect(client: &ApiClient) -> Result<Self, u16> {
-        let uri = format!("{}/ws", client.base_url.replacen("http", "ws", 1)).parse().unwrap();
+        let uri = format!("{}/ws", client.base_url.replacen("http", "ws", 1))
+            .parse()
+            .unwrap();
         let mut request = ClientRequestBuilder::new(uri).with_sub_protocol("tonaseki.v1");
         if let Some(token) = &client.token {
             request = request.with_sub_protocol(format!("bearer.{token}"));
@@ -45,7 +49,8 @@ impl TestSocket {
 
     /// Sends `message.send` with a new `client_id` and returns its `message.ack` or `error`.
     pub async fn send_message(&mut self, conversation_id: &str, body: &str) -> Value {
-        self.send_frame(&build_send_frame(conversation_id, body)).await;
+        self.send_frame(&build_send_frame(conversation_id, body))
+            .await;
         self.receive_reply().await
     }
 
@@ -73,7 +78,10 @@ impl TestSocket {
     pub async fn expect_close(&mut self, expected_code: u16) {
         loop {
             if let Message::Close(frame) = self.receive_raw().await {
-                return assert_eq!(frame.map(|frame| u16::from(frame.code)), Some(expected_code));
+                return assert_eq!(
+                    frame.map(|frame| u16::from(frame.code)),
+                    Some(expected_code)
+                );
             }
         }
     }
@@ -81,7 +89,10 @@ impl TestSocket {
     async fn receive_matching_frame(&mut self, frame_types: &[&str]) -> Value {
         loop {
             let frame = self.receive_frame().await;
-            if frame_types.iter().any(|frame_type| frame["type"] == *frame_type) {
+            if frame_types
+                .iter()
+                .any(|frame_type| frame["type"] == *frame_type)
+            {
                 return frame;
             }
         }
@@ -94,7 +105,12 @@ impl TestSocket {
 
     async fn receive_data_or_close(&mut self) -> Message {
         loop {
-            let message = self.0.next().await.expect("socket ended without a close frame").unwrap();
+            let message = self
+                .0
+                .next()
+                .await
+                .expect("socket ended without a close frame")
+                .unwrap();
             if !message.is_ping() {
                 return message;
             }
