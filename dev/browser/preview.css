@@ -24,3 +24,8 @@ textarea {
 #root div[dir='auto'] {
   overflow-wrap: anywhere;
 }
+
+/* Tailwind's reset would override the placeholderTextColor prop. */
+#root ::placeholder {
+  color: var(--placeholderTextColor);
+}

@@ -35,18 +35,21 @@ export function LegalScreen({route}: ScreenProps<'Legal'>): ReactElement {
       {query.data === undefined ? (
         <LoadFallback query={query} skeleton={<LegalSkeleton />} />
       ) : (
-        query.data.sections.map(section => (
-          <Card key={section.heading} className="gap-2 p-5">
-            <Text role="heading" variant="heading">
-              {section.heading}
-            </Text>
-            {section.paragraphs.map(paragraph => (
-              <Text key={paragraph} selectable color="text-muted">
-                {paragraph}
+        // Focusable, so that a keyboard can scroll text that has no control.
+        <View tabIndex={0} className="gap-4">
+          {query.data.sections.map(section => (
+            <Card key={section.heading} className="gap-2 p-5">
+              <Text role="heading" variant="heading">
+                {section.heading}
               </Text>
-            ))}
-          </Card>
-        ))
+              {section.paragraphs.map(paragraph => (
+                <Text key={paragraph} selectable color="text-muted">
+                  {paragraph}
+                </Text>
+              ))}
+            </Card>
+          ))}
+        </View>
       )}
     </ScrollScreen>
   );
