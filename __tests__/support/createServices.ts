@@ -19,6 +19,7 @@ export function createServices(
     },
     deviceSettings: {openSettings: jest.fn()},
     photoLibrary: {pickPhoto: async () => ({outcome: 'cancelled'})},
+    shareJsonFile: jest.fn(),
     DatePicker: () => null,
     ...overrides,
   };

@@ -4,6 +4,7 @@ import {systemPhotoLibrary} from '../../src/services/native/systemPhotoLibrary';
 import {devBillingService} from '../billing';
 import {fakePushService} from '../push/fakePushService';
 import {BrowserDatePicker} from './BrowserDatePicker';
+import {downloadJsonFile} from './downloadJsonFile';
 import {PREVIEW_STORAGE_KEYS as KEYS} from './storageKeys';
 
 export const browserServices: AppServices = {
@@ -26,5 +27,6 @@ export const browserServices: AppServices = {
         ? {outcome: 'denied'}
         : systemPhotoLibrary.pickPhoto(),
   },
+  shareJsonFile: downloadJsonFile,
   DatePicker: BrowserDatePicker,
 };

@@ -41,6 +41,8 @@ export interface AppServices {
   tokenStorage: TokenStorage;
   deviceSettings: DeviceSettings;
   photoLibrary: PhotoLibrary;
+  /** Offers a JSON document to other apps as a file. */
+  shareJsonFile: (fileName: string, json: string) => Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

@@ -1,7 +1,15 @@
 /* The app's design tokens (src/constants/colors.ts), and the base styles of elements. */
 
-@font-face { font-family: Poppins; font-weight: 400; src: url(poppins-regular.woff2); }
-@font-face { font-family: Poppins; font-weight: 700; src: url(poppins-bold.woff2); }
+@font-face {
+  font-family: Poppins;
+  font-weight: 400;
+  src: url(poppins-regular.woff2);
+}
+@font-face {
+  font-family: Poppins;
+  font-weight: 700;
+  src: url(poppins-bold.woff2);
+}
 
 :root {
   color-scheme: light dark;
@@ -24,22 +32,40 @@
   --danger-soft: light-dark(#fde7e7, #452124);
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
 body {
   background: var(--background);
   color: var(--text);
-  font: 15px/1.6 Poppins, 'Hiragino Sans', 'Noto Sans CJK JP', 'Yu Gothic UI', sans-serif;
+  font: 15px/1.6 Poppins, 'Hiragino Sans', 'Noto Sans CJK JP', 'Yu Gothic UI',
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
-h1 { font-size: 28px; line-height: 38px; }
-h2, h3 { font-size: 16px; }
-a { color: var(--secondary); }
-summary { cursor: pointer; }
-:focus-visible { outline: 2px solid var(--secondary); outline-offset: 2px; }
+h1 {
+  font-size: 28px;
+  line-height: 38px;
+}
+h2,
+h3 {
+  font-size: 16px;
+}
+a {
+  color: var(--secondary);
+}
+summary {
+  cursor: pointer;
+}
+:focus-visible {
+  outline: 2px solid var(--secondary);
+  outline-offset: 2px;
+}
 
-input, select {
+input,
+select {
   min-height: 44px;
   max-width: 100%;
   padding: 8px 16px;
@@ -52,22 +78,72 @@ input, select {
   font-weight: 400;
 }
 
-input::placeholder { color: var(--text-muted); }
-input[type='checkbox'] { width: 24px; min-height: 24px; flex: none; accent-color: var(--accent); }
+input::placeholder {
+  color: var(--text-muted);
+}
+input[type='checkbox'] {
+  width: 24px;
+  min-height: 24px;
+  flex: none;
+  accent-color: var(--accent);
+}
 
-.accent { --tone: var(--accent-text); --tone-soft: var(--accent-soft); }
-.secondary { --tone: var(--secondary); --tone-soft: var(--secondary-soft); }
-.warning { --tone: var(--warning); --tone-soft: var(--warning-soft); }
-.danger { --tone: var(--danger); --tone-soft: var(--danger-soft); }
-.neutral { --tone: var(--text-muted); --tone-soft: var(--surface-muted); }
+.accent {
+  --tone: var(--accent-text);
+  --tone-soft: var(--accent-soft);
+}
+.secondary {
+  --tone: var(--secondary);
+  --tone-soft: var(--secondary-soft);
+}
+.warning {
+  --tone: var(--warning);
+  --tone-soft: var(--warning-soft);
+}
+.danger {
+  --tone: var(--danger);
+  --tone-soft: var(--danger-soft);
+}
+.neutral {
+  --tone: var(--text-muted);
+  --tone-soft: var(--surface-muted);
+}
 
-.muted { color: var(--text-muted); font-size: 13px; }
-.caption { color: var(--text-muted); font-size: 12px; }
-.user-text { white-space: pre-wrap; overflow: hidden; }
+.muted {
+  color: var(--text-muted);
+  font-size: 13px;
+}
+.caption {
+  color: var(--text-muted);
+  font-size: 12px;
+}
+.user-text {
+  white-space: pre-wrap;
+  overflow: hidden;
+}
 
-.stack, .stack-small { display: flex; flex-direction: column; gap: 16px; min-width: 0; }
-.stack-small { gap: 8px; }
-.row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; }
-.centered { justify-content: center; }
-.bottom-aligned { align-items: flex-end; }
-.grow { flex: 1 1 200px; }
+.stack,
+.stack-small {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+  min-width: 0;
+}
+.stack-small {
+  gap: 8px;
+}
+.row {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px 12px;
+}
+.centered {
+  justify-content: center;
+}
+.bottom-aligned {
+  align-items: flex-end;
+}
+.grow {
+  flex: 1 1 200px;
+}

@@ -2,6 +2,7 @@ import {Linking} from 'react-native';
 import type {AppServices} from '../appServices';
 import {unavailablePushService} from '../push';
 import {secureTokenStorage} from './secureTokenStorage';
+import {shareJsonFile} from './shareJsonFile';
 import {SystemDatePicker} from './SystemDatePicker';
 import {systemPhotoLibrary} from './systemPhotoLibrary';
 
@@ -11,5 +12,6 @@ export const nativeServices: AppServices = {
   tokenStorage: secureTokenStorage,
   deviceSettings: {openSettings: () => Linking.openSettings()},
   photoLibrary: systemPhotoLibrary,
+  shareJsonFile,
   DatePicker: SystemDatePicker,
 };

@@ -96,7 +96,9 @@ impl Scenario {
             me["unread_message_count"],
             me["pending_like_count"],
             user.get(&self.shared_post_path).await.expect_success()["comment_count"],
-            user.list_items("/attendance-plans").await[0]["attendee_count"],
+            user.get(&format!("/fixtures/{FIXTURE_ID}/attendees"))
+                .await
+                .expect_success()["attendee_count"],
             user.get(&self.second.recruitment_path)
                 .await
                 .expect_success()["pending_application_count"],

@@ -1,0 +1,11 @@
+/** Stands in for the share sheet: the browser downloads the file. */
+export async function downloadJsonFile(
+  fileName: string,
+  json: string,
+): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([json], {type: 'application/json'}));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
