@@ -1,4 +1,3 @@
-import {notificationAsync, NotificationFeedbackType} from 'expo-haptics';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,6 +7,7 @@ import {Sheet} from '../../../components/Sheet';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {LIKES_PER_MONTH} from '../../../services/billing/plans';
+import {playSuccessHaptic} from '../../../services/haptics';
 import {LikeBurst} from './LikeBurst';
 
 interface WelcomeSheetProps {
@@ -25,7 +25,7 @@ export function WelcomeSheet({
 
   useEffect(() => {
     if (isOpen) {
-      notificationAsync(NotificationFeedbackType.Success);
+      playSuccessHaptic();
     }
   }, [isOpen]);
 
