@@ -10,7 +10,7 @@ import {
 import type {TestUser} from './support/fixtures';
 import {purchasePlan} from './support/membership';
 
-const BUY_LABEL = '3か月プランではじめる';
+const BUY_LABEL = '3か月 ¥2,400ではじめる';
 
 async function runDevStoreAction(page: Page, label: string): Promise<void> {
   await pressButton(page, 'Dev store');

@@ -23,7 +23,7 @@ test('acceptance check 7: search is locked for a free user and unlocks through M
   await expect(page.getByRole('button', {name: SUBMIT_LABEL})).toBeHidden();
 
   await pressButton(page, 'メンバーシップを見る');
-  await pressButton(page, '3か月プランではじめる');
+  await pressButton(page, '3か月 ¥2,400ではじめる');
   await pressButton(page, 'はじめる');
   await pressButton(page, 'くわしく検索する');
 
@@ -45,7 +45,7 @@ test('acceptance check 7: a member finds only fans of one club who logged in wit
   await navigateTo(page, 'DetailedSearch');
 
   await page.getByRole('radio', {name: '24時間以内'}).click();
-  await pressButton(page, /^応援球団/);
+  await pressButton(page, /^推し球団/);
   await page.getByRole('checkbox', {name: '広島', exact: true}).click();
   await pressButton(page, SUBMIT_LABEL);
 

@@ -6,7 +6,7 @@ import type {BillingService} from '../../src/services/billing/BillingService';
 import {createMe, mockApi, renderScreen} from '../support';
 import {createErrorResponse} from '../support/mockApi';
 
-const BUY_LABEL = 'Start the 3-month plan';
+const BUY_LABEL = 'Get 3 months for ¥2,400';
 
 const ACTIVE_MEMBERSHIP: Me['membership'] = {
   state: 'active',
@@ -53,7 +53,7 @@ it('says that purchases are unavailable in a build without a store', () => {
   renderScreen(MembershipScreen, {services: {billing: null}});
 
   expect(screen.getByText('Purchases are unavailable')).toBeTruthy();
-  expect(screen.queryByRole('button', {name: /Start|Restore/})).toBeNull();
+  expect(screen.queryByRole('button', {name: /Get|Restore/})).toBeNull();
 });
 
 it('offers no plan on a device that restricts payments', async () => {

@@ -16,9 +16,9 @@ test('membership', async ({createUser, openApp}) => {
   await captureScreen(page, 'membership-none');
   await pressButton(page, 'Dev store');
   await page.getByRole('radio', {name: 'Fails'}).click();
-  await pressButton(page, '3か月プランではじめる');
+  await pressButton(page, '3か月 ¥2,400ではじめる');
   await captureScreen(page, 'membership-failed');
-  await pressButton(page, '3か月プランではじめる');
+  await pressButton(page, '3か月 ¥2,400ではじめる');
   await expect(getVisibleText(page, 'メンバーになりました')).toBeVisible();
   await captureScreen(page, 'membership-welcome');
   await pressButton(page, 'はじめる');
@@ -40,7 +40,7 @@ test('detailed search', async ({createUser, openApp}) => {
   await restartApp(page);
   await navigateTo(page, 'DetailedSearch');
   await page.getByRole('radio', {name: '7日以内'}).click();
-  await pressButton(page, /^応援球団/);
+  await pressButton(page, /^推し球団/);
   await page.getByRole('checkbox', {name: '阪神'}).click();
   await page.getByRole('checkbox', {name: '広島', exact: true}).click();
   await captureScreen(page, 'search-clubs');

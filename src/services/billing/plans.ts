@@ -1,7 +1,4 @@
-import type {
-  MembershipPlan,
-  StorePlan,
-} from './BillingService';
+import type {MembershipPlan, StorePlan} from './BillingService';
 
 export const LIKES_PER_MONTH = 30;
 

@@ -12,7 +12,7 @@ import type {
   MembershipPlan,
 } from '../../../services/billing/BillingService';
 import type {PurchaseAction} from '../../../services/billing/purchaseActions';
-import {PLAN_MONTH_COUNTS} from '../../../services/billing/plans';
+import {formatPrice, PLAN_MONTH_COUNTS} from '../../../services/billing/plans';
 import {LegalLinks} from './LegalLinks';
 import {MemberActions} from './MemberActions';
 import {MembershipFrame} from './MembershipFrame';
@@ -74,11 +74,16 @@ export function StoreMembership({
     if (isMember || selectedPlan === undefined) {
       return null;
     }
-    const {plan} = selectedPlan;
-    return renderActionButton(
-      t('membership.buy', {months: PLAN_MONTH_COUNTS[plan]}),
-      {type: 'purchase', plan, userId: me.user_id},
-    );
+    const {plan, price, currencyCode} = selectedPlan;
+    const label = t('membership.buy', {
+      duration: t('membership.duration', {count: PLAN_MONTH_COUNTS[plan]}),
+      price: formatPrice(price, currencyCode),
+    });
+    return renderActionButton(label, {
+      type: 'purchase',
+      plan,
+      userId: me.user_id,
+    });
   }
 
   return (
