@@ -51,7 +51,7 @@ test('timeline', async ({demoUser, createUser, openApp, server}) => {
     .fill('今日は甲子園！ライトスタンドから声を届けます');
   await page.route('**/photos', route => route.abort());
   await pickPhoto(
-    page.getByRole('button', {name: /写真を追加/}),
+    page.getByRole('button', {name: '写真を追加'}),
     await createPhotoFile(page),
   );
   await captureScreen(page, 'composer-upload-failed');

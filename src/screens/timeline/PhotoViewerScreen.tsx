@@ -27,7 +27,9 @@ export function PhotoViewerScreen({
         <View
           collapsable={false}
           className="flex-1 overflow-hidden bg-background">
-          <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+          <Animated.View
+            pointerEvents="none"
+            style={[StyleSheet.absoluteFill, zoomStyle]}>
             {/* The cached thumbnail shows until the full photo covers it. */}
             <Photo
               url={thumbnailUrl}

@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ClubBadge} from '../../components/ClubBadge';
 import {FormScreen} from '../../components/FormScreen';
 import {FormTextField} from '../../components/FormTextField';
+import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
 import {SelectField} from '../../components/SelectField';
 import {showToast} from '../../components/showToast';
@@ -58,12 +60,22 @@ export function PostComposerScreen({
           ) : (
             <FormErrorNotice error={formError} />
           )}
-          <Button
-            label={t('timeline.composer.submit')}
-            isPending={isPending}
-            isDisabled={photoUploads.hasUnfinishedUpload}
-            onPress={submitForm}
-          />
+          <View className="flex-row items-center gap-3">
+            <IconButton
+              icon="imageAdd"
+              size={52}
+              label={t('timeline.photo.add')}
+              isDisabled={isPending || photoUploads.uploads.length > 0}
+              onPress={photoUploads.addPhoto}
+            />
+            <Button
+              label={t('timeline.composer.submit')}
+              isPending={isPending}
+              isDisabled={photoUploads.hasUnfinishedUpload}
+              onPress={submitForm}
+              className="flex-1"
+            />
+          </View>
         </>
       }>
       <FormTextField

@@ -33,7 +33,7 @@ export function ClubFilter({clubId, onChange}: ClubFilterProps): ReactElement {
             key={club.id}
             role="radio"
             label={club.shortName}
-            leading={<ClubBadge clubId={club.id} size={18} />}
+            leading={<ClubBadge clubId={club.id} size={20} />}
             isSelected={club.id === clubId}
             onPress={() => onChange(club.id)}
           />

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {IconButton} from '../../../components/IconButton';
-import {IconCircle} from '../../../components/IconCircle';
 import {Photo} from '../../../components/Photo';
 import {Text} from '../../../components/Text';
 import type {PhotoUploads} from '../../../hooks/photos/usePhotoUploads';
@@ -35,30 +34,16 @@ interface PhotoAttachmentProps {
   isDisabled: boolean;
 }
 
-/** The composer's one photo: the button that adds it, or its preview with the upload state. */
+/** The preview of the composer's one photo, with its upload state. */
 export function PhotoAttachment({
   photoUploads,
   isDisabled,
-}: PhotoAttachmentProps): ReactElement {
+}: PhotoAttachmentProps): ReactElement | null {
   const {t} = useTranslation();
   const upload = photoUploads.uploads.at(0);
 
   if (upload === undefined) {
-    return (
-      <Pressable
-        role="button"
-        disabled={isDisabled}
-        onPress={photoUploads.addPhoto}
-        className="flex-row items-center gap-3 rounded-field border-2 border-dashed border-border bg-surface p-3 active:opacity-70">
-        <IconCircle icon="imageAdd" tone="accent" size={44} />
-        <Text weight="bold" className="flex-1">
-          {t('timeline.photo.add')}
-        </Text>
-        <Text variant="caption" color="text-muted" className="pr-1">
-          {t('common.optional')}
-        </Text>
-      </Pressable>
-    );
+    return null;
   }
   return (
     <View className="h-52 overflow-hidden rounded-field">
