@@ -1,4 +1,5 @@
-import {expect, getVisibleText, navigateTo, test} from './support';
+import AxeBuilder from '@axe-core/playwright';
+import {expect, getVisibleText, navigateTo, pressButton, test} from './support';
 
 test('the quick filters combine', async ({createUser, openApp}) => {
   const page = await openApp(await createUser({club_id: 4}));
@@ -43,4 +44,30 @@ test('a favourite player lists fans who typed the name differently', async ({
   await expect(
     page.getByTestId('user-card').filter({visible: true}),
   ).toHaveCount(2);
+});
+
+test('axe finds no serious violation from Home to the low-balance sheet', async ({
+  createUser,
+  demoUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser(), {theme: 'dark'});
+  async function expectNoSeriousViolation() {
+    const {violations} = await new AxeBuilder({page}).analyze();
+    const seriousViolations = violations
+      .filter(({impact}) => impact === 'serious' || impact === 'critical')
+      .map(({id, nodes}) => ({id, html: nodes[0].html}));
+    expect.soft(seriousViolations).toEqual([]);
+  }
+
+  await page.getByTestId('user-card').first().waitFor();
+  await expectNoSeriousViolation();
+
+  await navigateTo(page, 'UserDetail', {userId: demoUser.user_id});
+  await page.getByText('推し球団').waitFor();
+  await expectNoSeriousViolation();
+
+  await pressButton(page, /^いいね/);
+  await page.getByText('メンバーシップを見る').waitFor();
+  await expectNoSeriousViolation();
 });

@@ -44,9 +44,11 @@ export interface ButtonProps {
 function CostPill({
   cost,
   isOnAccent,
+  hasHeart,
 }: {
   cost: number;
   isOnAccent: boolean;
+  hasHeart: boolean;
 }): ReactElement {
   const colors = useThemeColors();
   const color = isOnAccent ? 'on-accent' : 'like';
@@ -58,7 +60,7 @@ function CostPill({
     <View
       className="min-h-6 min-w-6 flex-row items-center justify-center gap-0.5 rounded-full px-1.5"
       style={{backgroundColor}}>
-      {!isOnAccent && <Icon name="heart" size={12} color={color} />}
+      {hasHeart && <Icon name="heart" size={12} color={color} />}
       <Text
         variant="label"
         color={color}
@@ -85,7 +87,7 @@ export function Button({
   const colors = useThemeColors();
   const {className: variantClassName, color} = VARIANTS[variant];
   const paddingClassName =
-    cost === undefined ? PADDING_CLASS_NAMES[size] : 'px-3';
+    cost === undefined ? PADDING_CLASS_NAMES[size] : 'px-2.5';
 
   return (
     <Pressable
@@ -113,7 +115,11 @@ export function Button({
         {label}
       </Text>
       {cost !== undefined && (
-        <CostPill cost={cost} isOnAccent={variant === 'accent'} />
+        <CostPill
+          cost={cost}
+          isOnAccent={variant === 'accent'}
+          hasHeart={icon !== 'heart'}
+        />
       )}
     </Pressable>
   );

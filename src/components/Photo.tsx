@@ -1,8 +1,16 @@
 import {Image, type ImageContentFit} from 'expo-image';
-import {useContext, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View, type ViewProps} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {PhotoBaseUrlContext} from './PhotoBaseUrlContext';
+import {useIsOnline} from './useIsOnline';
 
 interface PhotoProps extends Pick<ViewProps, 'className' | 'style'> {
   /** A server path such as `/photos/<key>`, or a complete URI. */
@@ -24,6 +32,11 @@ export function Photo({
 }: PhotoProps): ReactElement {
   const baseUrl = useContext(PhotoBaseUrlContext);
   const [failedUrl, setFailedUrl] = useState<string>();
+  const isOnline = useIsOnline();
+  const isMotionReduced = useReducedMotion();
+
+  // A photo that failed offline is requested again after a reconnect.
+  useEffect(() => setFailedUrl(undefined), [isOnline]);
 
   return (
     <View
@@ -41,7 +54,7 @@ export function Photo({
           recyclingKey={url}
           contentFit={contentFit}
           accessibilityLabel=""
-          transition={150}
+          transition={isMotionReduced ? 0 : 150}
           onError={() => setFailedUrl(url)}
           style={StyleSheet.absoluteFill}
         />

@@ -70,7 +70,14 @@ export function UserPhoto({
   url = user.thumbnail_url,
   ...props
 }: UserPhotoProps): ReactElement {
-  return (
-    <Photo url={url} fallback={<InitialPlaceholder user={user} />} {...props} />
-  );
+  const initial = <InitialPlaceholder user={user} />;
+  // Offline, the thumbnail from a list may be cached when the full photo is not.
+  const fallback =
+    url === user.thumbnail_url ? (
+      initial
+    ) : (
+      <Photo url={user.thumbnail_url} fallback={initial} className="flex-1" />
+    );
+
+  return <Photo url={url} fallback={fallback} {...props} />;
 }

@@ -7,6 +7,8 @@ import {FixtureCard} from '../../../components/FixtureCard';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import type {UserDetail} from '../../../hooks/discovery/useUserDetail';
+import {usePlans} from '../../../hooks/games/usePlans';
+import type {Schemas} from '../../../services/api/types';
 
 const COLLAPSED_PLAN_COUNT = 3;
 
@@ -28,10 +30,14 @@ function PlanTicket({plan, isShared}: PlanTicketProps): ReactElement {
           ? (): void => navigation.navigate('Game', {fixtureId})
           : undefined
       }>
-      {isShared && (
-        <Tag tone="accent" label={t('discovery.detail.sharedGame')} />
-      )}
-      {plan.seat_area ? <Tag label={plan.seat_area} /> : null}
+      {isShared || plan.seat_area ? (
+        <View className="flex-row flex-wrap gap-1.5">
+          {isShared && (
+            <Tag tone="accent" label={t('discovery.detail.sharedGame')} />
+          )}
+          {plan.seat_area ? <Tag label={plan.seat_area} /> : null}
+        </View>
+      ) : null}
     </FixtureCard>
   );
 }
@@ -47,10 +53,23 @@ export function PlansSection({
 }: PlansSectionProps): ReactElement | null {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const {data: ownPlans = []} = usePlans();
   const plans = user.attendance_plans;
   const visiblePlans = isExpanded
     ? plans
     : plans.slice(0, COLLAPSED_PLAN_COUNT);
+
+  // `shared_game` names only the first game in common; later ones match by fixture.
+  function isSharedGame({
+    date,
+    fixture_id: fixtureId,
+  }: Schemas['Game']): boolean {
+    return (
+      date === user.shared_game?.date ||
+      (fixtureId !== null &&
+        ownPlans.some(({game}) => game.fixture_id === fixtureId))
+    );
+  }
 
   if (plans.length === 0) {
     return null;
@@ -64,7 +83,7 @@ export function PlansSection({
         <PlanTicket
           key={plan.id}
           plan={plan}
-          isShared={!isOwnProfile && plan.game.date === user.shared_game?.date}
+          isShared={!isOwnProfile && isSharedGame(plan.game)}
         />
       ))}
       {visiblePlans.length < plans.length && (
