@@ -11,7 +11,7 @@ test('schedule, game and plan form', async ({demoUser, openApp}) => {
   const [plan] = (await demoUser.api.get('/attendance-plans')).items;
   const page = await openApp(demoUser);
 
-  await navigateTo(page, 'Tabs', {screen: 'Games'});
+  await navigateTo(page, 'Games');
   await captureScreen(page, 'schedule');
   await scrollDown(page);
   await captureScreen(page, 'schedule-plan');

@@ -22,18 +22,23 @@ export const gameSchema = z
 
 export type GameValues = z.infer<typeof gameSchema>;
 
+/** The route parameters that preselect a game. `fixtureId` requires its `date`. */
+export interface GameParams {
+  date?: IsoDate;
+  fixtureId?: string;
+  venue?: string;
+}
+
 export function getLastSelectableDate(): IsoDate {
   return addDays(getJstToday(), MAX_DAYS_AHEAD);
 }
 
 /** Initial values from a route's parameters. The date defaults to today. */
-export function createGameValues(
-  params: {date?: IsoDate; fixtureId?: string} = {},
-): GameValues {
+export function createGameValues(params: GameParams = {}): GameValues {
   return {
     date: params.date ?? getJstToday(),
     fixture_id: params.fixtureId ?? null,
-    venue: '',
+    venue: params.venue ?? '',
   };
 }
 

@@ -62,7 +62,7 @@ function replaceCachedPlan(planId: string, replacements: Plan[]): void {
       .concat(replacements)
       .sort((first, second) => first.game.date.localeCompare(second.game.date)),
   );
-  invalidateRoots('plans', 'users');
+  void invalidateRoots('plans', 'users');
 }
 
 /** Updates the plan `planId`, or creates one when it is undefined. */
@@ -82,9 +82,9 @@ export function useSavePlan(
     onSuccess: plan => replaceCachedPlan(plan.id, [plan]),
     onError: error => {
       if (hasErrorCode(error, 'fixture_postponed')) {
-        invalidateRoots('fixtures');
+        void invalidateRoots('fixtures');
       } else if (hasErrorCode(error, 'plan_already_exists')) {
-        invalidateRoots('plans');
+        void invalidateRoots('plans');
       }
     },
   });

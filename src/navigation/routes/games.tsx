@@ -3,16 +3,14 @@ import {AttendeesScreen} from '../../screens/games/AttendeesScreen';
 import {GameScreen} from '../../screens/games/GameScreen';
 import {GamesScreen} from '../../screens/games/GamesScreen';
 import {PlanFormScreen} from '../../screens/games/PlanFormScreen';
+import type {GameParams} from '../../validation/game';
 import {Stack} from '../Stack';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       Game: {fixtureId: string};
-      /** `fixtureId` requires its `date`. */
-      PlanForm:
-        | {planId?: string; date?: string; fixtureId?: string}
-        | undefined;
+      PlanForm: (GameParams & {planId?: string}) | undefined;
       Attendees: AttendeeSource;
     }
   }

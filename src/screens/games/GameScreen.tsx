@@ -13,6 +13,7 @@ import {invalidateRoots} from '../../hooks/queryKeys';
 import {hasErrorCode} from '../../services/api/ApiError';
 import {getJstToday} from '../../utils/dates';
 import type {ScreenProps} from '../../utils/navigation';
+import {GameRecruitments} from '../recruitments/components/GameRecruitments';
 import {AttendeePreview} from './components/AttendeePreview';
 import {GamePlanButton} from './components/GamePlanButton';
 
@@ -71,6 +72,7 @@ export function GameScreen({
       {isUpcoming ? (
         <>
           <AttendeePreview source={{fixtureId}} />
+          <GameRecruitments fixture={fixture} />
         </>
       ) : (
         <EmptyState

@@ -3,7 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {useOpenApplicationCount} from '../../hooks/recruitments/useRecruitments';
 import type {TabParamList} from '../../utils/navigation';
+import {RecruitmentsPane} from '../recruitments/RecruitmentsPane';
 import {MainTabHeader} from '../shared/MainTabHeader';
 import {SchedulePane} from './SchedulePane';
 
@@ -15,6 +17,7 @@ export function GamesScreen({
 }: BottomTabScreenProps<TabParamList, 'Games'>): ReactElement {
   const {t} = useTranslation();
   const section = route.params?.section ?? 'schedule';
+  const applicationCount = useOpenApplicationCount();
 
   return (
     <Screen
@@ -24,13 +27,14 @@ export function GamesScreen({
             options={SECTIONS.map(value => ({
               value,
               label: t(`games.sections.${value}`),
+              count: value === 'recruitments' ? applicationCount : undefined,
             }))}
             value={section}
             onChange={value => navigation.setParams({section: value})}
           />
         </MainTabHeader>
       }>
-      {section === 'schedule' && <SchedulePane />}
+      {section === 'schedule' ? <SchedulePane /> : <RecruitmentsPane />}
     </Screen>
   );
 }

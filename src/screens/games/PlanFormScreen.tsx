@@ -18,6 +18,7 @@ import {planSchema, type PlanValues} from '../../validation/plan';
 import {DiscardGuard} from '../shared/DiscardGuard';
 import {GamePicker} from './components/GamePicker';
 import {SeatAreaField} from './components/SeatAreaField';
+import {showGameError} from './components/showGameError';
 import {VisibilityField} from './components/VisibilityField';
 
 type Props = ScreenProps<'PlanForm'>;
@@ -90,7 +91,7 @@ export function PlanFormScreen({route, navigation}: Props): ReactElement {
             label={t('common.save')}
             isPending={isSaving}
             isDisabled={isDateTaken}
-            onPress={form.handleSubmit(submitPlan)}
+            onPress={form.handleSubmit(submitPlan, showGameError)}
           />
         </>
       }>

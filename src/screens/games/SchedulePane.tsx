@@ -2,8 +2,6 @@ import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
-import {Card} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
 import {FixtureCard} from '../../components/FixtureCard';
 import {
   FLOATING_BUTTON_SIZE,
@@ -19,8 +17,10 @@ import {useScheduleStore} from '../../store/schedule';
 import {getJstToday, type IsoDate} from '../../utils/dates';
 import {getMonthEnd} from '../../utils/months';
 import {getLastSelectableDate} from '../../validation/game';
+import {DayCompanions} from '../recruitments/components/DayCompanions';
 import {DayGames} from './components/DayGames';
 import {MonthCalendar} from './components/MonthCalendar';
+import {NoPlansCard} from './components/NoPlansCard';
 import {PlanDetails} from './components/PlanDetails';
 import {PlanTags} from './components/PlanTags';
 import {SectionHeading} from './components/SectionHeading';
@@ -32,7 +32,7 @@ export function SchedulePane(): ReactElement {
   useScrollToTop(scrollRef);
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(() =>
-    invalidateRoots('plans', 'fixtures'),
+    invalidateRoots('plans', 'fixtures', 'recruitments'),
   );
   const {selectedDate: chosenDate, selectDate} = useScheduleStore();
 
@@ -84,21 +84,10 @@ export function SchedulePane(): ReactElement {
           {selectedPlan && (
             <PlanDetails key={selectedPlan.id} plan={selectedPlan} />
           )}
+          {!selectedPlan && <DayCompanions date={selectedDate} />}
+          {upcomingPlans?.length === 0 && <NoPlansCard onPress={addPlan} />}
           {monthQuery.data && !selectedPlan && <DayGames date={selectedDate} />}
-          {upcomingPlans?.length === 0 && (
-            <Card>
-              <EmptyState
-                isCompact
-                illustration="noPlans"
-                title={t('games.schedule.emptyTitle')}
-                message={t('games.schedule.emptyMessage')}
-                action={{
-                  label: t('games.schedule.emptyAction'),
-                  onPress: addPlan,
-                }}
-              />
-            </Card>
-          )}
+
           {otherPlans.length > 0 && (
             <SectionHeading title={t('games.schedule.upcoming')} />
           )}

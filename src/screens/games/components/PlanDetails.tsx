@@ -10,6 +10,7 @@ import {useDeletePlan} from '../../../hooks/games/usePlans';
 import {getErrorMessage} from '../../../services/api/errorMessages';
 import type {Schemas} from '../../../services/api/types';
 import {formatDate, getJstToday} from '../../../utils/dates';
+import {DayCompanions} from '../../recruitments/components/DayCompanions';
 import {AttendeePreview} from './AttendeePreview';
 import {PlanTags} from './PlanTags';
 
@@ -85,6 +86,7 @@ export function PlanDetails({plan}: PlanProps): ReactElement {
           ) : (
             <AttendeePreview source={{planId: plan.id}} />
           )}
+          <DayCompanions date={date} />
           <PlanActions plan={plan} />
         </>
       ) : (

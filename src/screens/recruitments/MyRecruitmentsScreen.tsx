@@ -1,0 +1,63 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {PagedList} from '../../components/PagedList';
+import {Screen} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {StackHeader} from '../../components/StackHeader';
+import {TicketsSkeleton} from '../../components/TicketsSkeleton';
+import {
+  useOwnRecruitments,
+  type RecruitmentRole,
+} from '../../hooks/recruitments/useRecruitments';
+import type {ScreenProps} from '../../utils/navigation';
+import {RecruitmentCard} from './components/RecruitmentCard';
+
+const ROLES: RecruitmentRole[] = ['owner', 'applicant'];
+
+export function MyRecruitmentsScreen({
+  navigation,
+}: ScreenProps<'MyRecruitments'>): ReactElement {
+  const {t} = useTranslation();
+  const [role, setRole] = useState<RecruitmentRole>('owner');
+  const query = useOwnRecruitments(role);
+  const emptyAction =
+    role === 'owner'
+      ? {
+          label: t('recruitments.create'),
+          onPress: (): void => navigation.navigate('RecruitmentForm'),
+        }
+      : {label: t('recruitments.browse'), onPress: navigation.goBack};
+
+  return (
+    <Screen header={<StackHeader title={t('recruitments.mine.title')} />}>
+      <PagedList
+        query={query}
+        items={query.data}
+        getKey={recruitment => recruitment.id}
+        renderItem={recruitment => (
+          <RecruitmentCard recruitment={recruitment} />
+        )}
+        header={
+          <SegmentedControl
+            options={ROLES.map(value => ({
+              value,
+              label: t(`recruitments.mine.${value}.tab`),
+            }))}
+            value={role}
+            onChange={setRole}
+          />
+        }
+        skeleton={<TicketsSkeleton />}
+        empty={
+          <EmptyState
+            illustration="noRecruitments"
+            title={t(`recruitments.mine.${role}.emptyTitle`)}
+            message={t(`recruitments.mine.${role}.emptyMessage`)}
+            action={emptyAction}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+import type {Tone} from '../../../components/theme/tones';
+import type {RecruitmentStatus} from '../../../utils/recruitments';
+
+export const STATUS_TONES: Partial<Record<RecruitmentStatus, Tone>> = {
+  pending: 'secondary',
+  accepted: 'accent',
+};
