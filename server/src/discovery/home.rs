@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::results::{
     DiscoveredUser, ProfileRow, build_result_page, expand_fan_level_filter, expand_gender_filter,
 };
+use super::search::{Criteria, load_matching_rows};
 use crate::{
     auth::Viewer,
     error::{ApiError, ApiResult, ErrorCode},
@@ -16,7 +17,7 @@ use crate::{
     profiles::{FanLevel, Gender, UserSummary},
     state::AppState,
     text::{build_lookup_key, parse_optional_text},
-    validation::validate_field,
+    validation::{CLUB_IDS, PREFECTURE_CODES, validate_field},
 };
 
 // The statements below have a literal LIMIT. With a parameter there, PostgreSQL never adopts a
@@ -66,7 +67,8 @@ pub(super) async fn load_home_page(
     build_result_page(&mut connection, viewer.user_id, rows, pager, now).await
 }
 
-/// Has one statement per index, so that each keeps a good cached plan.
+/// Home has one statement per index, so that each keeps a good cached plan. Players differ too
+/// much in popularity for one plan, so their fans use the search statement.
 async fn load_rows(
     connection: &mut PgConnection,
     viewer_id: Uuid,
@@ -117,25 +119,16 @@ club_id,
         )
         .fetch_all(connection)
         .await?,
-        (Some(player), club_id) => sqlx::query_as!(
-            ProfileRow,
-            r#"SELECT build_user_summary(profile, $6) AS "user!: UserSummary", last_login_at AS "last_login_at!",
-                      favourite_player_key = (SELECT favourite_player_key FROM profiles WHERE user_id = $1)
-                          AS has_same_favourite_player
-               FROM discoverable_profiles($1, $2, $3, $4, $5) profile
-               WHERE favourite_player_key = $7 AND club_id = coalesce($8, club_id)
-               ORDER BY last_login_at DESC, user_id DESC
-               LIMIT 21"#,
-            viewer_id,
-            before.timestamp,
-            before.id,
-            genders as &[Gender],
-            fan_levels as &[FanLevel],
-            now,
-build_lookup_key(&player),
-club_id,
-        )
-        .fetch_all(connection)
-        .await?,
+        (Some(player), club_id) => {
+            let criteria = Criteria {
+                earliest_login: DateTime::UNIX_EPOCH,
+                prefecture_codes: PREFECTURE_CODES.collect(),
+                club_ids: club_id.map_or_else(|| CLUB_IDS.collect(), |club_id| vec![club_id]),
+                genders,
+                fan_levels,
+                player_key: Some(build_lookup_key(&player)),
+            };
+            load_matching_rows(connection, viewer_id, &criteria, before, now).await?
+        }
     })
 }

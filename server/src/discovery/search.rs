@@ -4,7 +4,7 @@ use std::{collections::BTreeSet, ops::RangeInclusive};
 
 use chrono::{DateTime, TimeDelta, Utc};
 use serde::Deserialize;
-use sqlx::Connection;
+use sqlx::{Connection, PgConnection};
 use utoipa::IntoParams;
 use uuid::Uuid;
 
@@ -42,6 +42,40 @@ pub(super) struct SearchFilters {
     fan_level: Option<FanLevel>,
 }
 
+pub(super) struct Criteria<'a> {
+    pub earliest_login: DateTime<Utc>,
+    pub prefecture_codes: Vec<i16>,
+    pub club_ids: Vec<i16>,
+    pub genders: &'a [Gender],
+    pub fan_levels: &'a [FanLevel],
+    pub player_key: Option<String>,
+}
+
+impl SearchFilters {
+    fn parse_criteria(&self, now: DateTime<Utc>) -> ApiResult<Criteria<'_>> {
+        let mut validator = Validator::default();
+        let criteria = Criteria {
+            earliest_login: validator.check_field(
+                "last_login_within_hours",
+                parse_earliest_login(self.last_login_within_hours, now),
+            ),
+            prefecture_codes: validator.check_field(
+                "prefecture_codes",
+                parse_id_list(self.prefecture_codes.as_deref(), PREFECTURE_CODES),
+            ),
+            club_ids: validator.check_field(
+                "club_ids",
+                parse_id_list(self.club_ids.as_deref(), CLUB_IDS),
+            ),
+            genders: expand_gender_filter(&self.gender),
+            fan_levels: expand_fan_level_filter(&self.fan_level),
+            player_key: None,
+        };
+        validator.finish()?;
+        Ok(criteria)
+    }
+}
+
 pub(super) async fn load_search_page(
     state: &AppState,
     viewer_id: Uuid,
@@ -49,20 +83,7 @@ pub(super) async fn load_search_page(
     pager: &Pager,
 ) -> ApiResult<Page<DiscoveredUser>> {
     let now = state.now();
-    let mut validator = Validator::default();
-    let earliest_login = validator.check_field(
-        "last_login_within_hours",
-        parse_earliest_login(filters.last_login_within_hours, now),
-    );
-    let prefecture_codes = validator.check_field(
-        "prefecture_codes",
-        parse_id_list(filters.prefecture_codes.as_deref(), PREFECTURE_CODES),
-    );
-    let club_ids = validator.check_field(
-        "club_ids",
-        parse_id_list(filters.club_ids.as_deref(), CLUB_IDS),
-    );
-    validator.finish()?;
+    let criteria = filters.parse_criteria(now)?;
     let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
 
     let mut connection = state.pool.acquire().await?;
@@ -75,6 +96,17 @@ pub(super) async fn load_search_page(
             "detailed search requires the paid entitlement",
         ));
     }
+    let rows = load_matching_rows(&mut connection, viewer_id, &criteria, before, now).await?;
+    build_result_page(&mut connection, viewer_id, rows, pager, now).await
+}
+
+pub(super) async fn load_matching_rows(
+    connection: &mut PgConnection,
+    viewer_id: Uuid,
+    criteria: &Criteria<'_>,
+    before: Keyset,
+    now: DateTime<Utc>,
+) -> ApiResult<Vec<ProfileRow>> {
     let mut transaction = connection.begin_with(BEGIN_WITH_CUSTOM_PLANS).await?;
     let rows = sqlx::query_as!(
         ProfileRow,
@@ -83,23 +115,25 @@ pub(super) async fn load_search_page(
                       AS has_same_favourite_player
            FROM discoverable_profiles($1, $2, $3, $4, $5) profile
            WHERE last_login_at >= $7 AND prefecture_code = ANY ($8) AND club_id = ANY ($9)
+             AND ($10::text IS NULL OR favourite_player_key = $10)
            ORDER BY last_login_at DESC, user_id DESC
-           LIMIT $10"#,
+           LIMIT $11"#,
         viewer_id,
         before.timestamp,
         before.id,
-        expand_gender_filter(&filters.gender) as &[Gender],
-        expand_fan_level_filter(&filters.fan_level) as &[FanLevel],
+        criteria.genders as &[Gender],
+        criteria.fan_levels as &[FanLevel],
         now,
-        earliest_login,
-        &prefecture_codes,
-        &club_ids,
+        criteria.earliest_login,
+        &criteria.prefecture_codes,
+        &criteria.club_ids,
+        criteria.player_key,
         PAGE_QUERY_LIMIT,
     )
     .fetch_all(&mut *transaction)
     .await?;
     transaction.commit().await?;
-    build_result_page(&mut connection, viewer_id, rows, pager, now).await
+    Ok(rows)
 }
 
 fn parse_earliest_login(

@@ -15,6 +15,9 @@ use crate::{
     validation::{CLUB_IDS, check_range, validate_field},
 };
 
+// The feed statements have a literal LIMIT, which lets PostgreSQL adopt a generic plan.
+const _: () = assert!(PAGE_QUERY_LIMIT == 21);
+
 #[derive(Serialize, ToSchema)]
 pub struct Post {
     pub id: Uuid,
@@ -100,7 +103,7 @@ pub(super) async fn load_feed_page(
         Keyset::new(time.max(Keyset::MIN.timestamp), Uuid::max())
     });
     let before = pager.decode_cursor()?.unwrap_or(start);
-    // One statement per index: `$6 IS NULL OR club_id = $6` could not use the club's in a cached plan.
+    // One statement per index: `$5 IS NULL OR club_id = $5` could not use the club's in a cached plan.
     let rows = match club_id {
         None => sqlx::query_as!(
             PostRow,
@@ -109,12 +112,11 @@ pub(super) async fn load_feed_page(
                FROM post_details($1, $2)
                WHERE (created_at, id) < ($3, $4)
                ORDER BY created_at DESC, id DESC
-               LIMIT $5"#,
+               LIMIT 21"#,
             viewer_id,
             state.now(),
             before.timestamp,
             before.id,
-            PAGE_QUERY_LIMIT,
         )
         .fetch_all(&state.pool)
         .await?,
@@ -123,14 +125,13 @@ pub(super) async fn load_feed_page(
             r#"SELECT id AS "id!", author AS "author!: UserSummary", club_id AS "club_id!", body AS "body!",
                       photo AS "photo: PhotoRow", comment_count AS "comment_count!", created_at AS "created_at!"
                FROM post_details($1, $2)
-               WHERE (created_at, id) < ($3, $4) AND club_id = $6
+               WHERE (created_at, id) < ($3, $4) AND club_id = $5
                ORDER BY created_at DESC, id DESC
-               LIMIT $5"#,
+               LIMIT 21"#,
             viewer_id,
             state.now(),
             before.timestamp,
             before.id,
-            PAGE_QUERY_LIMIT,
             club_id,
         )
         .fetch_all(&state.pool)
