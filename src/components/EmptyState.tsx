@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {Illustration, type IllustrationName} from './artwork/Illustration';
 import {Button, type ButtonProps} from './Button';
@@ -15,6 +15,9 @@ interface EmptyStateProps {
   isCompact?: boolean;
 }
 
+/** In a shorter window, the regular layout would put the action behind the tab bar. */
+const MIN_REGULAR_HEIGHT = 700;
+
 export function EmptyState({
   illustration,
   title,
@@ -22,26 +25,33 @@ export function EmptyState({
   action,
   isCompact = false,
 }: EmptyStateProps): ReactElement {
+  const isSmall =
+    useWindowDimensions().height < MIN_REGULAR_HEIGHT || isCompact;
+
   return (
     <View
-      className={`items-center px-2 ${
-        isCompact ? 'gap-3 py-4' : 'grow justify-center gap-5 py-10'
+      className={`items-center ${isCompact ? '' : 'grow justify-center'} ${
+        isSmall ? 'gap-3 py-4' : 'gap-5 px-2 py-10'
       }`}>
-      <Illustration name={illustration} size={isCompact ? 104 : 176} />
+      <Illustration name={illustration} size={isSmall ? 112 : 176} />
       <View className="gap-2 self-stretch">
         <Text
           role="heading"
-          variant={isCompact ? 'heading' : 'title'}
+          variant={isSmall ? 'heading' : 'title'}
           className="text-center">
           {title}
         </Text>
         {message !== undefined && (
-          <Text color="text-muted" className="text-center">
+          <Text
+            variant={isSmall ? 'label' : 'body'}
+            weight="regular"
+            color="text-muted"
+            className="text-center">
             {message}
           </Text>
         )}
       </View>
-      {action && <Button size={isCompact ? 'small' : 'regular'} {...action} />}
+      {action && <Button size={isSmall ? 'small' : 'regular'} {...action} />}
     </View>
   );
 }

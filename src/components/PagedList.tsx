@@ -15,6 +15,7 @@ import {FLOATING_BUTTON_SIZE} from './FloatingButton';
 import {LoadFallback, type LoadState} from './LoadFallback';
 import {useThemeColors} from './theme/ThemeProvider';
 import {useBottomInset} from './useBottomInset';
+import {useIsOnline} from './useIsOnline';
 import {usePullToRefresh} from './usePullToRefresh';
 
 /** The result of `useInfiniteQuery`, or of `useQuery` for a list with one page. */
@@ -122,6 +123,7 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const {t} = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
+  const isOnline = useIsOnline();
   const bottomInset = useBottomInset();
   const refreshControl = usePullToRefresh(onRefresh ?? query.refetch);
   const hasLoaded = !query.isPending && !query.isLoadingError;
@@ -179,7 +181,7 @@ export function PagedList<Item>({
       ListHeaderComponent={
         <View className={`gap-2 px-1.5 pt-3 ${header ? 'pb-2' : 'pb-1'}`}>
           {header}
-          {query.isRefetchError && (
+          {query.isRefetchError && isOnline && (
             <Button
               variant="danger"
               size="small"

@@ -1,7 +1,7 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import {formatShortDate, type IsoDate} from '../utils/dates';
 import {Card} from './Card';
@@ -26,6 +26,9 @@ interface UserCardProps {
   action?: ReactNode;
 }
 
+/** The window width, at font scale 1, from which prefecture and fan level fit on one line. */
+const MIN_SINGLE_LINE_WIDTH = 385;
+
 function getCommonalityLabel(user: CardUser, t: TFunction): string | undefined {
   if (user.shared_game) {
     return t('components.sameGame', {
@@ -46,6 +49,8 @@ export function UserCard({
   const {t} = useTranslation();
   const {age, club, fanLevel, lastSeen, prefecture, joinLabels} =
     useUserLabels(user);
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const tag = tagLabel ?? getCommonalityLabel(user, t);
 
   return (
@@ -88,7 +93,9 @@ export function UserCard({
             </Text>
           </View>
           <Text variant="caption" color="text-muted">
-            {joinLabels(prefecture, fanLevel)}
+            {isNarrow
+              ? `${prefecture}\n${fanLevel}`
+              : joinLabels(prefecture, fanLevel)}
           </Text>
           <LastSeen band={user.last_seen} />
         </View>

@@ -129,7 +129,7 @@ export const ICONS = {
 
 export type IconName = keyof typeof ICONS;
 
-/** Icons whose Bold variant is a filled box or arrowhead instead of the glyph. */
+/** Icons that are clearer in the Linear variant than in Bold. */
 export const LINEAR_ICONS: IconName[] = [
   'add',
   'back',
@@ -139,6 +139,7 @@ export const LINEAR_ICONS: IconName[] = [
   'forward',
   'minus',
   'more',
+  'offline',
   'refresh',
   'retry',
   'search',

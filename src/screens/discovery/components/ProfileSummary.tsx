@@ -8,6 +8,10 @@ import {Text} from '../../../components/Text';
 import {useUserLabels} from '../../../components/useUserLabels';
 import type {UserDetail} from '../../../hooks/discovery/useUserDetail';
 import {useMe} from '../../../hooks/session/useMe';
+import {countGraphemes} from '../../../utils/text';
+
+/** A longer nickname is set in a smaller size. */
+const MAX_DISPLAY_LENGTH = 10;
 
 interface ProfileSummaryProps {
   user: UserDetail;
@@ -26,7 +30,13 @@ export function ProfileSummary({
     <View className="gap-3">
       <View className="flex-row items-start gap-3">
         <View className="flex-1 gap-0.5">
-          <Text role="heading" variant="display">
+          <Text
+            role="heading"
+            variant={
+              countGraphemes(user.nickname) > MAX_DISPLAY_LENGTH
+                ? 'title'
+                : 'display'
+            }>
             {user.nickname}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
