@@ -29,3 +29,8 @@ textarea {
 #root ::placeholder {
   color: var(--placeholderTextColor);
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
+}

@@ -1,13 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {ListRow} from '../../components/ListRow';
 import {ListSection} from '../../components/ListSection';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {StackHeader} from '../../components/StackHeader';
 import {useMe} from '../../hooks/session/useMe';
-import {useSignOut} from '../../hooks/session/useSignOut';
 import type {ScreenProps} from '../../utils/navigation';
+import {SignOutSheet} from '../settings/components/SignOutSheet';
 import {ProfilePreview} from './components/ProfilePreview';
 
 export function AccountScreen({
@@ -15,7 +14,6 @@ export function AccountScreen({
 }: ScreenProps<'Account'>): ReactElement | null {
   const {t} = useTranslation();
   const {data: me, refetch} = useMe();
-  const signOut = useSignOut();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   if (!me?.profile) {
@@ -64,16 +62,9 @@ export function AccountScreen({
           onPress={() => setIsConfirmingSignOut(true)}
         />
       </ListSection>
-      <ConfirmSheet
+      <SignOutSheet
         isOpen={isConfirmingSignOut}
         onClose={() => setIsConfirmingSignOut(false)}
-        icon="logout"
-        isDestructive
-        title={t('account.signOutTitle')}
-        message={t('account.signOutMessage')}
-        confirmLabel={t('common.signOut')}
-        isPending={signOut.isPending}
-        onConfirm={signOut.mutate}
       />
     </ScrollScreen>
   );
