@@ -16,10 +16,15 @@ interface PostDraft {
   submissionKey: SubmissionKey | null;
 }
 
-export const useFeedStore = createUserStore<FeedState>('timeline-feed', () => ({
-  clubId: null,
-  lastCreatedPostId: null,
-}));
+export const useFeedStore = createUserStore<FeedState>(
+  'timeline-feed',
+  () => ({
+    clubId: null,
+    lastCreatedPostId: null,
+  }),
+  // Every launch starts with all clubs.
+  {partialize: () => ({})},
+);
 
 export const usePostDraftStore = createUserStore<PostDraft>(
   'post-draft',

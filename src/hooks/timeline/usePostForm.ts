@@ -21,7 +21,7 @@ interface PostForm extends FormSubmit {
 function showPostInFeed(post: Post): void {
   prependFeedPost(post);
   useFeedStore.setState(({clubId}) => ({
-    clubId: clubId === null ? null : post.club_id,
+    clubId: clubId === post.club_id ? clubId : null,
     lastCreatedPostId: post.id,
   }));
 }
