@@ -49,7 +49,7 @@ test('acceptance check 8: a fan who adds the same game sees the other fan', asyn
   await openSchedule(pageB);
 
   await addOpeningGamePlan(pageB);
-  await pressButton(pageB, /^3月26日\(金\), 観戦予定/);
+  await pageB.getByRole('radio', {name: /^3月26日\(金\), 観戦予定/}).click();
   await pressButton(pageB, 'すべて見る');
 
   await expect(pageB.getByRole('button', {name: /虎キチA.*代/})).toBeVisible();

@@ -9,7 +9,9 @@ use uuid::Uuid;
 use super::recruitment::{Recruitment, RecruitmentCondition, load_recruitments};
 use crate::{
     error::{ApiError, ApiResult, FieldErrorCode},
-    fixtures::{MAX_DAYS_AHEAD, check_supported_date, get_fixture, resolve_venue},
+    fixtures::{
+        MAX_DAYS_AHEAD, begin_ordered_read, check_supported_date, get_fixture, resolve_venue,
+    },
     http::{PAGE_QUERY_LIMIT, Page, Pager},
     infrastructure::clock::to_jst_date,
     validation::{CLUB_IDS, InvalidValue, Validator, check_range},
@@ -82,9 +84,9 @@ pub async fn list_open_recruitments(
     let conditions = validator.check_field("conditions", conditions);
     validator.finish()?;
 
-    let mut connection = pool.acquire().await?;
+    let mut transaction = begin_ordered_read(pool).await?;
     let fixture = match &filter.fixture_id {
-        Some(fixture_id) => Some(get_fixture(&mut connection, fixture_id).await?),
+        Some(fixture_id) => Some(get_fixture(&mut transaction, fixture_id).await?),
         None => None,
     };
     let today = to_jst_date(now);
@@ -126,9 +128,11 @@ pub async fn list_open_recruitments(
         club_id,
         PAGE_QUERY_LIMIT,
     )
-    .fetch_all(&mut *connection)
+    .fetch_all(&mut *transaction)
     .await?;
-    load_page(&mut connection, viewer_id, keys, pager, now).await
+    let page = load_page(&mut transaction, viewer_id, keys, pager, now).await?;
+    transaction.commit().await?;
+    Ok(page)
 }
 
 /// Lists the recruitments that the viewer posted or applied to, latest date first.

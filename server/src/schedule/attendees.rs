@@ -2,14 +2,14 @@
 
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Serialize;
-use sqlx::{PgConnection, PgPool};
+use sqlx::{PgConnection, PgPool, PgTransaction};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::plans::get_plan;
 use crate::{
     error::ApiResult,
-    fixtures::{get_fixture, resolve_venue},
+    fixtures::{begin_ordered_read, get_fixture, resolve_venue},
     http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
     infrastructure::clock::to_jst_date,
     profiles::UserSummary,
@@ -51,15 +51,15 @@ pub async fn list_plan_attendees(
     pager: &Pager,
     now: DateTime<Utc>,
 ) -> ApiResult<AttendeePage> {
-    let mut connection = pool.acquire().await?;
-    let game = get_plan(&mut connection, viewer_id, plan_id).await?.game;
+    let mut transaction = begin_ordered_read(pool).await?;
+    let game = get_plan(&mut transaction, viewer_id, plan_id).await?.game;
     let venue_key = resolve_venue(&game.venue.name).key;
     let key = GameKey {
         date: game.date,
         venue_key,
         fixture_id: game.fixture_id,
     };
-    list_attendees(&mut connection, viewer_id, &key, pager, now).await
+    list_attendees(transaction, viewer_id, &key, pager, now).await
 }
 
 pub async fn list_fixture_attendees(
@@ -69,19 +69,19 @@ pub async fn list_fixture_attendees(
     pager: &Pager,
     now: DateTime<Utc>,
 ) -> ApiResult<AttendeePage> {
-    let mut connection = pool.acquire().await?;
-    let fixture = get_fixture(&mut connection, fixture_id).await?;
+    let mut transaction = begin_ordered_read(pool).await?;
+    let fixture = get_fixture(&mut transaction, fixture_id).await?;
     let venue_key = resolve_venue(&fixture.venue.name).key;
     let key = GameKey {
         date: fixture.date,
         venue_key,
         fixture_id: Some(fixture.id),
     };
-    list_attendees(&mut connection, viewer_id, &key, pager, now).await
+    list_attendees(transaction, viewer_id, &key, pager, now).await
 }
 
 async fn list_attendees(
-    connection: &mut PgConnection,
+    mut transaction: PgTransaction<'_>,
     viewer_id: Uuid,
     key: &GameKey,
     pager: &Pager,
@@ -109,7 +109,7 @@ async fn list_attendees(
         before.id,
         PAGE_QUERY_LIMIT,
     )
-    .fetch_all(&mut *connection)
+    .fetch_all(&mut *transaction)
     .await?;
     let Page { items, next_cursor } = pager.build_page(
         rows,
@@ -122,8 +122,9 @@ async fn list_attendees(
     let attendee_count = match (cursor, &next_cursor) {
         (Some(_), _) => None,
         (None, None) => Some(items.len() as i64),
-        (None, Some(_)) => Some(count_attendees(connection, viewer_id, key, today).await?),
+        (None, Some(_)) => Some(count_attendees(&mut transaction, viewer_id, key, today).await?),
     };
+    transaction.commit().await?;
     Ok(AttendeePage {
         items,
         next_cursor,

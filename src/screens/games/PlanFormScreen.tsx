@@ -8,17 +8,17 @@ import {Notice} from '../../components/Notice';
 import {showToast} from '../../components/showToast';
 import {StackHeader} from '../../components/StackHeader';
 import {usePlans, useSavePlan} from '../../hooks/games/usePlans';
-import {showErrorToast} from '../../hooks/showErrorToast';
-import {applyFieldErrors} from '../../services/api/errorMessages';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
 import type {Schemas} from '../../services/api/types';
 import {useScheduleStore} from '../../store/schedule';
 import type {ScreenProps} from '../../utils/navigation';
 import {createGameValues, toGameValues} from '../../validation/game';
 import {planSchema, type PlanValues} from '../../validation/plan';
 import {DiscardGuard} from '../shared/DiscardGuard';
+import {FormErrorNotice} from '../shared/FormErrorNotice';
+import {InvalidFieldsHint} from '../shared/InvalidFieldsHint';
 import {GamePicker} from './components/GamePicker';
 import {SeatAreaField} from './components/SeatAreaField';
-import {showGameError} from './components/showGameError';
 import {VisibilityField} from './components/VisibilityField';
 
 type Props = ScreenProps<'PlanForm'>;
@@ -61,19 +61,14 @@ export function PlanFormScreen({route, navigation}: Props): ReactElement {
     }
   }, [savePlan.isSuccess, navigation]);
 
-  function submitPlan(values: PlanValues): void {
-    savePlan.mutate(values, {
-      onSuccess: plan => {
-        selectDate(plan.game.date);
-        showToast({type: 'success', message: t('games.plan.saved')});
-      },
-      onError: error => {
-        if (!applyFieldErrors(error, form)) {
-          showErrorToast(error);
-        }
-      },
-    });
-  }
+  const {submitForm, hasFieldError, formError} = useFormSubmit(
+    form,
+    async values => {
+      const plan = await savePlan.mutateAsync(values);
+      selectDate(plan.game.date);
+      showToast({type: 'success', message: t('games.plan.saved')});
+    },
+  );
 
   return (
     <FormScreen
@@ -87,11 +82,13 @@ export function PlanFormScreen({route, navigation}: Props): ReactElement {
           {isDateTaken && (
             <Notice tone="danger" message={t('games.plan.dateTaken')} />
           )}
+          {hasFieldError && <InvalidFieldsHint />}
+          <FormErrorNotice error={formError} />
           <Button
             label={t('common.save')}
             isPending={isSaving}
             isDisabled={isDateTaken}
-            onPress={form.handleSubmit(submitPlan, showGameError)}
+            onPress={submitForm}
           />
         </>
       }>

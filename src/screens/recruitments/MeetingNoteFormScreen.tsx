@@ -7,13 +7,14 @@ import {FormScreen} from '../../components/FormScreen';
 import {StackHeader} from '../../components/StackHeader';
 import {useSaveMeetingNote} from '../../hooks/recruitments/useRecruitmentMutations';
 import {useRecruitment} from '../../hooks/recruitments/useRecruitments';
-import {showErrorToast} from '../../hooks/showErrorToast';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
 import type {ScreenProps} from '../../utils/navigation';
 import {
   meetingNoteSchema,
   type MeetingNoteValues,
 } from '../../validation/recruitment';
 import {DiscardGuard} from '../shared/DiscardGuard';
+import {FormErrorNotice} from '../shared/FormErrorNotice';
 import {MeetingNoteField} from './components/MeetingNoteField';
 
 export function MeetingNoteFormScreen({
@@ -28,6 +29,7 @@ export function MeetingNoteFormScreen({
     resolver: zodResolver(meetingNoteSchema),
     defaultValues: {meeting_note: recruitment?.meeting_note ?? ''},
   });
+  const {submitForm, formError} = useFormSubmit(form, save.mutateAsync);
 
   useEffect(() => {
     if (save.isSuccess) {
@@ -39,13 +41,14 @@ export function MeetingNoteFormScreen({
     <FormScreen
       header={<StackHeader title={t('recruitments.meetingNote.title')} />}
       footer={
-        <Button
-          label={t('common.save')}
-          isPending={save.isPending || save.isSuccess}
-          onPress={form.handleSubmit(values =>
-            save.mutate(values, {onError: showErrorToast}),
-          )}
-        />
+        <>
+          <FormErrorNotice error={formError} />
+          <Button
+            label={t('common.save')}
+            isPending={save.isPending || save.isSuccess}
+            onPress={submitForm}
+          />
+        </>
       }>
       <FormProvider {...form}>
         <MeetingNoteField />

@@ -10,8 +10,7 @@ import {Notice} from '../../components/Notice';
 import {showToast} from '../../components/showToast';
 import {StackHeader} from '../../components/StackHeader';
 import {useCreateRecruitment} from '../../hooks/recruitments/useRecruitmentMutations';
-import {showErrorToast} from '../../hooks/showErrorToast';
-import {applyFieldErrors} from '../../services/api/errorMessages';
+import {useFormSubmit} from '../../hooks/useFormSubmit';
 import type {ScreenProps} from '../../utils/navigation';
 import {createGameValues} from '../../validation/game';
 import {
@@ -20,8 +19,9 @@ import {
   type RecruitmentValues,
 } from '../../validation/recruitment';
 import {GamePicker} from '../games/components/GamePicker';
-import {showGameError} from '../games/components/showGameError';
 import {DiscardGuard} from '../shared/DiscardGuard';
+import {FormErrorNotice} from '../shared/FormErrorNotice';
+import {InvalidFieldsHint} from '../shared/InvalidFieldsHint';
 import {CapacityField} from './components/CapacityField';
 import {ConditionsField} from './components/ConditionsField';
 import {MeetingNoteField} from './components/MeetingNoteField';
@@ -51,30 +51,27 @@ export function RecruitmentFormScreen({
     }
   }, [recruitmentId, navigation]);
 
-  function submitRecruitment(values: RecruitmentValues): void {
-    create.mutate(
-      {...values, client_id: clientId},
-      {
-        onSuccess: () =>
-          showToast({type: 'success', message: t('recruitments.form.posted')}),
-        onError: error => {
-          if (!applyFieldErrors(error, form)) {
-            showErrorToast(error);
-          }
-        },
-      },
-    );
-  }
+  const {submitForm, hasFieldError, formError} = useFormSubmit(
+    form,
+    async values => {
+      await create.mutateAsync({...values, client_id: clientId});
+      showToast({type: 'success', message: t('recruitments.form.posted')});
+    },
+  );
 
   return (
     <FormScreen
       header={<StackHeader title={t('recruitments.create')} />}
       footer={
-        <Button
-          label={t('recruitments.form.submit')}
-          isPending={create.isPending || create.isSuccess}
-          onPress={form.handleSubmit(submitRecruitment, showGameError)}
-        />
+        <>
+          {hasFieldError && <InvalidFieldsHint />}
+          <FormErrorNotice error={formError} />
+          <Button
+            label={t('recruitments.form.submit')}
+            isPending={create.isPending || create.isSuccess}
+            onPress={submitForm}
+          />
+        </>
       }>
       <FormProvider {...form}>
         <GamePicker />

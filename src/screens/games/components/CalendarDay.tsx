@@ -62,9 +62,9 @@ export function CalendarDay(props: CalendarDayProps): ReactElement {
 
   return (
     <Pressable
-      role="button"
+      role="radio"
       aria-label={label}
-      aria-selected={isSelected}
+      aria-checked={isSelected}
       onPress={() => onPress()}
       className="h-[44px] flex-1 items-center active:opacity-70">
       <View
