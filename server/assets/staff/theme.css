@@ -78,6 +78,16 @@ select {
   font-weight: 400;
 }
 
+input::file-selector-button {
+  margin-right: 12px;
+  padding: 4px 16px;
+  border: 0;
+  border-radius: 16px;
+  background: var(--surface-muted);
+  color: inherit;
+  font: inherit;
+}
+
 input::placeholder {
   color: var(--text-muted);
 }

@@ -14,13 +14,24 @@ use crate::{
 /// Removes the user's data in one transaction. Idempotent.
 pub(super) async fn delete_account(state: &AppState, user_id: Uuid) -> ApiResult<()> {
     let mut transaction = state.pool.begin().await?;
-    ledger::lock_users(&mut transaction, &[user_id]).await?;
+    lock_for_deletion(&mut transaction, user_id).await?;
     cancel_deletion(&mut transaction, user_id).await?;
     delete_user_data(state, &mut transaction, user_id).await?;
     Ok(transaction.commit().await?)
 }
 
-/// The caller has locked the user.
+/// Deletions run one at a time: two of them can write the same rows in opposite orders and deadlock.
+pub(super) async fn lock_for_deletion(
+    connection: &mut PgConnection,
+    user_id: Uuid,
+) -> ApiResult<()> {
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtext('delete_account'))")
+        .execute(&mut *connection)
+        .await?;
+    ledger::lock_users(connection, &[user_id]).await
+}
+
+/// The caller holds [`lock_for_deletion`].
 pub(super) async fn delete_user_data(
     state: &AppState,
     connection: &mut PgConnection,

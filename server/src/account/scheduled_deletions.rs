@@ -4,8 +4,8 @@ use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::deletion::delete_user_data;
-use crate::{chat, error::ApiResult, ledger, state::AppState};
+use super::deletion::{delete_user_data, lock_for_deletion};
+use crate::{chat, error::ApiResult, state::AppState};
 
 const DELETION_DELAY: TimeDelta = TimeDelta::hours(72);
 
@@ -48,7 +48,7 @@ pub async fn run_scheduled_job(state: &AppState) -> ApiResult<()> {
     .await?;
     for user_id in user_ids {
         let mut transaction = state.pool.begin().await?;
-        ledger::lock_users(&mut transaction, &[user_id]).await?;
+        lock_for_deletion(&mut transaction, user_id).await?;
         // An undo or another instance may have taken the row since it was read.
         if cancel_deletion(&mut transaction, user_id).await? {
             delete_user_data(state, &mut transaction, user_id).await?;

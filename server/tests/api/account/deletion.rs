@@ -196,3 +196,13 @@ async fn deletion_entered_by_staff_runs_after_72_hours_unless_undone(pool: PgPoo
         .expect_error(401, "unauthenticated");
     kept_user.get("/me").await.expect_success();
 }
+
+#[sqlx::test(migrations = false)]
+async fn two_friends_can_delete_their_accounts_concurrently(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    let (user, friend) = create_user_with_history(&server).await;
+
+    let (first, second) = tokio::join!(user.delete("/me"), friend.delete("/me"));
+
+    assert_eq!((first.status, second.status), (204, 204));
+}
