@@ -1,11 +1,11 @@
 //! The console's Japanese wording for values, and the suspension messages that users read.
 
+use axum::http::StatusCode;
 use chrono::{DateTime, Datelike, NaiveDate, Utc};
 
 use super::{audit_log::Action, page::Outcome};
 use crate::{
     auth::{Language, UserStatus},
-    error::ErrorCode,
     fixtures::{Fixture, FixtureChange, FixtureStatus, find_club},
     infrastructure::clock::JST,
     reports::{ReportReason, ReportState, ReportTargetType},
@@ -195,16 +195,16 @@ impl Label for Outcome {
     }
 }
 
-impl Label for ErrorCode {
+impl Label for StatusCode {
     fn format_label(&self) -> String {
-        match self {
-            Self::InvalidCredentials => "メールアドレスまたはパスワードが違います。",
-            Self::RateLimited => {
+        match *self {
+            Self::UNAUTHORIZED => "メールアドレスまたはパスワードが違います。",
+            Self::TOO_MANY_REQUESTS => {
                 "失敗が続いたため、ログインを一時的に止めています。15分後にもう一度お試しください。"
             }
-            Self::NotFound => "ページが見つかりません。",
-            Self::PayloadTooLarge => "送信したデータが大きすぎます。ファイルは 2 MB までです。",
-            Self::ValidationFailed => {
+            Self::NOT_FOUND => "ページが見つかりません。",
+            Self::PAYLOAD_TOO_LARGE => "送信したデータが大きすぎます。ファイルは 2 MB までです。",
+            status if status.is_client_error() => {
                 "送信した内容を読み取れませんでした。前のページからやり直してください。"
             }
             _ => "サーバーで問題が起きました。しばらくしてからもう一度お試しください。",

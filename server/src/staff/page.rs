@@ -2,21 +2,19 @@
 
 use askama::Template;
 use axum::{
-    extract::{FromRequest, FromRequestParts, multipart::MultipartError, rejection::FormRejection},
-    http::{StatusCode, request::Parts},
+    extract::FromRequestParts,
+    http::{StatusCode, header::CONTENT_TYPE, request::Parts},
     response::{Html, IntoResponse, Redirect, Response},
 };
 use serde::{Deserialize, Serialize};
 
 use super::{labels::Label, sessions::Staff};
 use crate::{
-    error::{ApiError, ErrorCode},
+    error::{ApiError, ApiResult},
     http::Query,
     reports,
     state::AppState,
 };
-
-pub type PageResult<T = Html<String>> = Result<T, PageError>;
 
 /// The result of a form submission. It reaches the next page as `?outcome=`.
 #[derive(Clone, Copy, PartialEq, Eq, Serialize, Deserialize)]
@@ -76,9 +74,9 @@ struct LayoutQuery {
 }
 
 impl FromRequestParts<AppState> for Layout {
-    type Rejection = PageError;
+    type Rejection = ApiError;
 
-    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> PageResult<Self> {
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let staff = Staff::from_request_parts(parts, state).await?;
         let Query(LayoutQuery { outcome, cursor }) =
             Query::from_request_parts(parts, state).await?;
@@ -94,11 +92,6 @@ impl FromRequestParts<AppState> for Layout {
     }
 }
 
-/// `axum::Form`, rejecting with the error page.
-#[derive(FromRequest)]
-#[from_request(via(axum::Form), rejection(PageError))]
-pub struct Form<T>(pub T);
-
 /// The serde name of a unit variant, which is what a form or a query string carries.
 pub fn format_form_value(variant: &impl Serialize) -> String {
     serde_json::json!(variant)
@@ -107,62 +100,27 @@ pub fn format_form_value(variant: &impl Serialize) -> String {
         .to_owned()
 }
 
-pub fn render_page(template: &impl Template) -> PageResult {
+pub fn render_page(template: &impl Template) -> ApiResult<Html<String>> {
     Ok(Html(template.render().map_err(ApiError::internal)?))
 }
-
-/// Responds with the error page, or with a redirect to sign-in when there is no session.
-pub struct PageError(ErrorCode);
 
 #[derive(Template)]
 #[template(path = "staff/error.html")]
 struct ErrorPage {
-    code: ErrorCode,
+    status: StatusCode,
 }
 
-impl From<ApiError> for PageError {
-    fn from(error: ApiError) -> Self {
-        Self(error.code)
-    }
-}
-
-impl From<sqlx::Error> for PageError {
-    fn from(error: sqlx::Error) -> Self {
-        ApiError::from(error).into()
-    }
-}
-
-impl From<FormRejection> for PageError {
-    fn from(rejection: FormRejection) -> Self {
-        Self::from_rejection_status(rejection.status())
-    }
-}
-
-impl From<MultipartError> for PageError {
-    fn from(error: MultipartError) -> Self {
-        Self::from_rejection_status(error.status())
-    }
-}
-
-impl PageError {
-    fn from_rejection_status(status: StatusCode) -> Self {
-        Self(match status {
-            StatusCode::PAYLOAD_TOO_LARGE => ErrorCode::PayloadTooLarge,
-            _ => ErrorCode::ValidationFailed,
-        })
-    }
-}
-
-impl IntoResponse for PageError {
-    fn into_response(self) -> Response {
-        let Self(code) = self;
-        if code == ErrorCode::Unauthenticated {
-            return Redirect::to("/staff/login").into_response();
-        }
-        let page = ErrorPage { code }
-            .render()
-            .map(Html)
-            .map_err(ApiError::internal);
-        (code.get_http_status(), page).into_response()
+/// Replaces the JSON or plain-text error of a handler, an extractor or the CSRF check with the
+/// error page, or with a redirect to sign-in when there is no session.
+pub async fn render_error_response(response: Response) -> Response {
+    let status = response.status();
+    let content_type = response.headers().get(CONTENT_TYPE);
+    let is_page = content_type.is_some_and(|value| value.as_bytes().starts_with(b"text/html"));
+    if is_page || status < StatusCode::BAD_REQUEST {
+        response
+    } else if status == StatusCode::UNAUTHORIZED {
+        Redirect::to("/staff/login").into_response()
+    } else {
+        (status, render_page(&ErrorPage { status })).into_response()
     }
 }

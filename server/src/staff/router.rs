@@ -8,7 +8,10 @@ use axum::{
 };
 use tower_http::csrf::CsrfLayer;
 
-use super::pages::{audit_log, fixtures, login, queue, schedule_import, users};
+use super::{
+    page::render_error_response,
+    pages::{audit_log, fixtures, login, queue, schedule_import, users},
+};
 use crate::{fixtures::MAX_SCHEDULE_FILE_BYTES, state::AppState};
 
 /// No script at all, and nothing from another origin.
@@ -74,6 +77,7 @@ pub fn build_router() -> Router<AppState> {
             get(schedule_import::show_preview).post(schedule_import::apply_upload),
         )
         .layer(CsrfLayer::new())
+        .layer(map_response(render_error_response))
         .layer(map_response(add_security_headers))
         .merge(build_asset_router())
 }

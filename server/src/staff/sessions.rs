@@ -7,7 +7,6 @@ use axum_extra::extract::cookie::{Cookie, CookieJar, SameSite};
 use chrono::TimeDelta;
 use uuid::Uuid;
 
-use super::page::PageError;
 use crate::{
     auth::verify_secret,
     error::{ApiError, ApiResult, ErrorCode},
@@ -39,9 +38,9 @@ pub struct Staff {
 }
 
 impl FromRequestParts<AppState> for Staff {
-    type Rejection = PageError;
+    type Rejection = ApiError;
 
-    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> Result<Self, PageError> {
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         let build_error = || {
             ApiError::new(
                 ErrorCode::Unauthenticated,
@@ -57,10 +56,10 @@ impl FromRequestParts<AppState> for Staff {
             hash_token(cookie.value()),
             state.now(),
         );
-        Ok(staff
+        staff
             .fetch_optional(&state.pool)
             .await?
-            .ok_or_else(build_error)?)
+            .ok_or_else(build_error)
     }
 }
 

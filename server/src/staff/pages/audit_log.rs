@@ -1,15 +1,16 @@
 use askama::Template;
 use axum::{
     extract::{RawQuery, State},
-    response::Redirect,
+    response::{Html, Redirect},
 };
 
 use crate::{
+    error::ApiResult,
     http::{Page, Pager, Path},
     staff::{
         audit_log::{AuditEntry, list_entries},
         labels::Label,
-        page::{Layout, PageResult, render_page},
+        page::{Layout, render_page},
         sessions::Staff,
         undo,
     },
@@ -27,7 +28,7 @@ pub async fn show_audit_log(
     State(state): State<AppState>,
     layout: Layout,
     pager: Pager,
-) -> PageResult {
+) -> ApiResult<Html<String>> {
     let before_id = pager.decode_cursor()?.unwrap_or(i64::MAX);
     let entries = list_entries(&mut *state.pool.acquire().await?, None, before_id).await?;
     let page = pager.build_page(entries, |entry| entry.id, |entry| entry);
@@ -39,7 +40,7 @@ pub async fn undo_action(
     staff: Staff,
     Path(action_id): Path<i64>,
     RawQuery(query): RawQuery,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     let outcome = undo::undo_action(&state, staff.id, action_id).await?;
     Ok(outcome.redirect_to("/staff/actions", query.as_deref()))
 }

@@ -1,7 +1,8 @@
 use askama::Template;
 use axum::{
+    Form,
     extract::{RawQuery, State},
-    response::Redirect,
+    response::{Html, Redirect},
 };
 use chrono::{Days, NaiveDate};
 use serde::Deserialize;
@@ -15,7 +16,7 @@ use crate::{
     staff::{
         audit_log::{Action, record_action},
         labels::{Label, format_matchup},
-        page::{Form, Layout, Outcome, PageResult, render_page},
+        page::{Layout, Outcome, render_page},
         sessions::Staff,
     },
     state::AppState,
@@ -55,7 +56,7 @@ pub async fn show_week(
     State(state): State<AppState>,
     layout: Layout,
     Query(query): Query<WeekQuery>,
-) -> PageResult {
+) -> ApiResult<Html<String>> {
     let today = to_jst_date(state.now());
     let mut connection = state.pool.acquire().await?;
     let next_game_date =
@@ -85,7 +86,7 @@ pub async fn save_start_time(
     Path(fixture_id): Path<String>,
     RawQuery(query): RawQuery,
     Form(form): Form<StartTimeForm>,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     let input = Some(form.start_time.trim()).filter(|input| !input.is_empty());
     let Ok(start_time) = input.map(fixtures::parse_start_time).transpose() else {
         return Ok(Outcome::InvalidStartTime.redirect_to("/staff/fixtures", query.as_deref()));
@@ -103,7 +104,7 @@ pub async fn save_status(
     Path(fixture_id): Path<String>,
     RawQuery(query): RawQuery,
     Form(form): Form<StatusForm>,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     let mut transaction = state.pool.begin().await?;
     let changes =
         fixtures::set_fixture_status(&mut transaction, &fixture_id, form.status, state.now())

@@ -1,18 +1,20 @@
 use askama::Template;
 use axum::{
+    Form,
     extract::State,
-    response::{IntoResponse, Redirect, Response},
+    http::StatusCode,
+    response::{Html, IntoResponse, Redirect, Response},
 };
 use axum_extra::extract::CookieJar;
 use serde::Deserialize;
 
 use crate::{
     auth::parse_email,
-    error::ErrorCode,
+    error::ApiResult,
     http::ClientIp,
     staff::{
         labels::Label,
-        page::{Form, PageResult, render_page},
+        page::render_page,
         sessions::{Staff, build_session_cookie, create_session, revoke_session},
     },
     state::AppState,
@@ -22,7 +24,7 @@ use crate::{
 #[template(path = "staff/login.html")]
 struct LoginPage {
     email: String,
-    error_code: Option<ErrorCode>,
+    error_status: Option<StatusCode>,
 }
 
 #[derive(Deserialize)]
@@ -31,7 +33,7 @@ pub struct LoginForm {
     password: String,
 }
 
-pub async fn show_form() -> PageResult {
+pub async fn show_form() -> ApiResult<Html<String>> {
     render_page(&LoginPage::default())
 }
 
@@ -40,7 +42,7 @@ pub async fn sign_in(
     ClientIp(client_ip): ClientIp,
     cookies: CookieJar,
     Form(form): Form<LoginForm>,
-) -> PageResult<Response> {
+) -> ApiResult<Response> {
     // A malformed address matches no account and fails like any wrong one.
     let email = parse_email(&form.email).unwrap_or_default();
     match create_session(&state, &email, form.password, client_ip).await {
@@ -50,11 +52,12 @@ pub async fn sign_in(
         )
             .into_response()),
         Err(error) => {
+            let status = error.code.get_http_status();
             let page = render_page(&LoginPage {
                 email: form.email,
-                error_code: Some(error.code),
+                error_status: Some(status),
             })?;
-            Ok((error.code.get_http_status(), page).into_response())
+            Ok((status, page).into_response())
         }
     }
 }
@@ -63,7 +66,7 @@ pub async fn sign_out(
     State(state): State<AppState>,
     staff: Staff,
     cookies: CookieJar,
-) -> PageResult<(CookieJar, Redirect)> {
+) -> ApiResult<(CookieJar, Redirect)> {
     revoke_session(&state, &staff).await?;
     Ok((
         cookies.remove(build_session_cookie(String::new())),

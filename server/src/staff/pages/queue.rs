@@ -1,21 +1,22 @@
 use askama::Template;
 use axum::{
+    Form,
     extract::{RawQuery, State},
     http::header::CONTENT_TYPE,
-    response::{IntoResponse, Redirect},
+    response::{Html, IntoResponse, Redirect},
 };
 use serde::Deserialize;
 use uuid::Uuid;
 
 use crate::{
     auth::UserStatus,
-    error::ApiError,
+    error::{ApiError, ApiResult},
     http::{Page, Pager, Path},
     reports::{self, QueueItem, QueueKey, Report, ReportReason, ReportTargetType},
     staff::{
         labels::{Label, Tone},
         moderation::{Decision, decide_reports},
-        page::{Form, Layout, PageResult, format_form_value, render_page},
+        page::{Layout, format_form_value, render_page},
         sessions::Staff,
     },
     state::AppState,
@@ -61,7 +62,11 @@ pub struct SuspensionForm {
     pub reason: ReportReason,
 }
 
-pub async fn show_queue(State(state): State<AppState>, layout: Layout, pager: Pager) -> PageResult {
+pub async fn show_queue(
+    State(state): State<AppState>,
+    layout: Layout,
+    pager: Pager,
+) -> ApiResult<Html<String>> {
     let after = pager.decode_cursor()?.unwrap_or(QueueKey::MIN);
     let mut connection = state.pool.acquire().await?;
     let items = reports::list_queue_items(&mut connection, after).await?;
@@ -88,7 +93,7 @@ pub async fn hide_content(
     staff: Staff,
     Path(report_id): Path<Uuid>,
     query: RawQuery,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     submit_decision(&state, &staff, report_id, Decision::Hide, query).await
 }
 
@@ -98,7 +103,7 @@ pub async fn suspend_author(
     Path(report_id): Path<Uuid>,
     query: RawQuery,
     Form(form): Form<SuspensionForm>,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     submit_decision(
         &state,
         &staff,
@@ -114,7 +119,7 @@ pub async fn dismiss_reports(
     staff: Staff,
     Path(report_id): Path<Uuid>,
     query: RawQuery,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     submit_decision(&state, &staff, report_id, Decision::Dismiss, query).await
 }
 
@@ -124,7 +129,7 @@ async fn submit_decision(
     report_id: Uuid,
     decision: Decision,
     RawQuery(query): RawQuery,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     let outcome = decide_reports(state, staff.id, report_id, decision).await?;
     Ok(outcome.redirect_to("/staff/reports", query.as_deref()))
 }
@@ -133,7 +138,7 @@ pub async fn download_snapshot_photo(
     State(state): State<AppState>,
     _: Staff,
     Path(photo_id): Path<Uuid>,
-) -> PageResult<impl IntoResponse> {
+) -> ApiResult<impl IntoResponse> {
     let jpeg = reports::find_snapshot_photo(&mut *state.pool.acquire().await?, photo_id).await?;
     Ok((
         [(CONTENT_TYPE, "image/jpeg")],

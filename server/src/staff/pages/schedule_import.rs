@@ -1,19 +1,21 @@
 use askama::Template;
 use axum::{
-    extract::{Multipart, State},
+    Form,
+    extract::{Multipart, State, multipart::MultipartError},
     http::StatusCode,
-    response::{IntoResponse, Redirect, Response},
+    response::{Html, IntoResponse, Redirect, Response},
 };
 use chrono::NaiveDate;
 use serde::Deserialize;
 use uuid::Uuid;
 
 use crate::{
+    error::ApiResult,
     fixtures::{ImportReport, check_supported_date},
     http::Path,
     staff::{
         labels::{Label, format_matchup},
-        page::{Form, Layout, Outcome, PageResult, render_page},
+        page::{Layout, Outcome, render_page},
         schedule_uploads::{
             ScheduleUpload, compute_change_digest, import_upload, preview_upload, store_upload,
         },
@@ -54,7 +56,7 @@ pub struct ApplyForm {
     change_digest: String,
 }
 
-pub async fn show_form(layout: Layout) -> PageResult {
+pub async fn show_form(layout: Layout) -> ApiResult<Html<String>> {
     render_page(&ImportFormPage {
         layout,
         form: UploadForm::default(),
@@ -67,8 +69,11 @@ pub async fn upload_schedule(
     State(state): State<AppState>,
     layout: Layout,
     multipart: Multipart,
-) -> PageResult<Response> {
-    let form = read_upload_form(multipart).await?;
+) -> ApiResult<Response> {
+    let form = match read_upload_form(multipart).await {
+        Ok(form) => form,
+        Err(error) => return Ok(error.into_response()),
+    };
     let problems = if !form.season_input.is_empty() && form.upload.season.is_none() {
         vec!["シーズンは 2027 のように西暦4桁で入力してください。".to_owned()]
     } else if let Err(error) = form.upload.parse_schedule().await? {
@@ -89,7 +94,7 @@ pub async fn show_preview(
     State(state): State<AppState>,
     layout: Layout,
     Path(upload_id): Path<Uuid>,
-) -> PageResult {
+) -> ApiResult<Html<String>> {
     let (file_name, report) = preview_upload(&state, upload_id).await?;
     let change_digest = compute_change_digest(&report);
     render_page(&ImportPreviewPage {
@@ -106,7 +111,7 @@ pub async fn apply_upload(
     staff: Staff,
     Path(upload_id): Path<Uuid>,
     Form(form): Form<ApplyForm>,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     let outcome = import_upload(&state, staff.id, upload_id, &form.change_digest).await?;
     Ok(match outcome {
         Outcome::PreviewOutdated => {
@@ -116,7 +121,7 @@ pub async fn apply_upload(
     })
 }
 
-async fn read_upload_form(mut multipart: Multipart) -> PageResult<UploadForm> {
+async fn read_upload_form(mut multipart: Multipart) -> Result<UploadForm, MultipartError> {
     let mut form = UploadForm::default();
     while let Some(field) = multipart.next_field().await? {
         match field.name() {

@@ -1,5 +1,9 @@
 use askama::Template;
-use axum::{extract::State, response::Redirect};
+use axum::{
+    Form,
+    extract::State,
+    response::{Html, Redirect},
+};
 use chrono::{DateTime, Utc};
 use serde::Deserialize;
 use unicode_normalization::UnicodeNormalization;
@@ -15,7 +19,7 @@ use crate::{
         audit_log::{AuditEntry, list_entries},
         labels::{Label, Tone, get_club_name},
         moderation,
-        page::{Form, Layout, PageResult, format_form_value, render_page},
+        page::{Layout, format_form_value, render_page},
         sessions::Staff,
     },
     state::AppState,
@@ -69,7 +73,7 @@ pub async fn search_users(
     layout: Layout,
     pager: Pager,
     Query(query): Query<SearchQuery>,
-) -> PageResult {
+) -> ApiResult<Html<String>> {
     let after_id = pager.decode_cursor()?.unwrap_or(Uuid::nil());
     let users = match parse_text(&query.search, 1..=MAX_SEARCH_LENGTH) {
         Ok(search) => find_users(&state, &search, after_id).await?,
@@ -88,7 +92,7 @@ pub async fn show_user(
     layout: Layout,
     pager: Pager,
     Path(user_id): Path<Uuid>,
-) -> PageResult {
+) -> ApiResult<Html<String>> {
     let before_id = pager.decode_cursor()?.unwrap_or(Uuid::max());
     let user = load_users(&state, &[user_id])
         .await?
@@ -111,7 +115,7 @@ pub async fn suspend_user(
     staff: Staff,
     Path(user_id): Path<Uuid>,
     Form(form): Form<SuspensionForm>,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     let outcome = moderation::suspend_user(&state, staff.id, user_id, form.reason).await?;
     Ok(outcome.redirect_to(&format!("/staff/users/{user_id}"), None))
 }
@@ -120,7 +124,7 @@ pub async fn reinstate_user(
     State(state): State<AppState>,
     staff: Staff,
     Path(user_id): Path<Uuid>,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     let outcome = moderation::reinstate_user(&state, staff.id, user_id).await?;
     Ok(outcome.redirect_to(&format!("/staff/users/{user_id}"), None))
 }
@@ -129,7 +133,7 @@ pub async fn schedule_deletion(
     State(state): State<AppState>,
     staff: Staff,
     Path(user_id): Path<Uuid>,
-) -> PageResult<Redirect> {
+) -> ApiResult<Redirect> {
     let outcome = moderation::schedule_deletion(&state, staff.id, user_id).await?;
     Ok(outcome.redirect_to(&format!("/staff/users/{user_id}"), None))
 }
