@@ -27,7 +27,7 @@ import {signIn} from './support/signIn';
 import {SimulatedServer} from './support/SimulatedServer';
 
 const SEED = 20270412;
-const RUN_COUNT = 60;
+const RUN_COUNT = 150;
 /** Longer than the largest backoff plus the retries of failed refreshes. */
 const SETTLE_SECONDS = 90;
 
@@ -67,8 +67,8 @@ class Simulation {
     this.stopConnection = startLiveConnection(SESSION);
   }
 
-  async settle() {
-    for (let second = 0; second < SETTLE_SECONDS; second += 1) {
+  async runWithoutFaults(secondCount: number) {
+    for (let second = 0; second < secondCount; second += 1) {
       this.retryFailedMessages();
       this.server.processInboundFrames();
       this.server.deliverFrames();
@@ -96,6 +96,7 @@ const STEPS: Record<string, (simulation: Simulation) => unknown> = {
   },
   disconnect: ({server}) => server.disconnect(),
   failRequests: ({server}) => (server.failingRequestCount = 4),
+  runWithoutFaults: simulation => simulation.runWithoutFaults(8),
   advance300Ms: () => jest.advanceTimersByTimeAsync(300),
   advance2Seconds: () => jest.advanceTimersByTimeAsync(2000),
   advance12Seconds: () => jest.advanceTimersByTimeAsync(12_000),
@@ -114,7 +115,7 @@ async function runSteps(stepNames: string[]) {
       await STEPS[stepName](simulation);
       await jest.advanceTimersByTimeAsync(1);
     }
-    await simulation.settle();
+    await simulation.runWithoutFaults(SETTLE_SECONDS);
   });
   const clientState = {...result.current, queue: getQueuedMessages()};
   unmount();

@@ -43,6 +43,8 @@ export class SimulatedServer {
       unread_count: this.messages
         .slice(this.readNumbers[USER_ID])
         .filter(message => message.sender_id === PARTNER_ID).length,
+      last_sequence_number: this.messages.length,
+      read_sequence_number: this.readNumbers[USER_ID],
       partner_read_sequence_number: this.readNumbers[PARTNER_ID],
     });
   }

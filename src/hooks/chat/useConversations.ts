@@ -6,9 +6,9 @@ import {
 } from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
-import {queryClient} from '../../store/queryClient';
-import {useCursorQuery, type CursorPages} from '../useCursorQuery';
+import {useCursorQuery} from '../useCursorQuery';
 import {CONVERSATION_LIST_KEY, getConversationKey} from './chatKeys';
+import {findListedConversation} from './conversationList';
 
 export type Conversation = Schemas['Conversation'];
 
@@ -21,15 +21,6 @@ export function useConversationList(): UseInfiniteQueryResult<Conversation[]> {
       ),
     getItemId: conversation => conversation.id,
   });
-}
-
-function findListedConversation(
-  conversationId: string,
-): Conversation | undefined {
-  return queryClient
-    .getQueryData<CursorPages<Conversation>>(CONVERSATION_LIST_KEY)
-    ?.pages.flatMap(page => page.items)
-    .find(conversation => conversation.id === conversationId);
 }
 
 /** Starts from the list's copy, so a room opens at once and without a network. */

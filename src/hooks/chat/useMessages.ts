@@ -21,7 +21,10 @@ export function useRecentMessages(
     queryKey: getRecentMessagesKey(conversationId),
     queryFn: ({signal}) => catchUpMessages(conversationId, signal),
   });
-  useEffect(() => () => trimRecentMessages(conversationId), [conversationId]);
+  useEffect(
+    () => (): void => trimRecentMessages(conversationId),
+    [conversationId],
+  );
   return query;
 }
 

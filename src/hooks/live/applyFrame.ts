@@ -8,6 +8,7 @@ import {
   getRecentMessagesKey,
   NEW_FRIENDS_KEY,
 } from '../chat/chatKeys';
+import {addMessageToList, addReadMarkerToList} from '../chat/conversationList';
 import {
   replaceMessage,
   storeMessage,
@@ -41,8 +42,9 @@ export const CATCH_UP_KEYS: QueryKey[] = [
 
 function applyMessage(message: Message, userId: string): QueryKey[] {
   const hasGap = storeMessage(message);
+  const isListCurrent = addMessageToList(message);
   return [
-    CONVERSATION_LIST_KEY,
+    ...(isListCurrent ? [] : [CONVERSATION_LIST_KEY]),
     ...(hasGap ? [getRecentMessagesKey(message.conversation_id)] : []),
     ...(message.sender_id === userId ? [] : [QUERY_ROOTS.me]),
     ...(message.sequence_number === 1 ? [NEW_FRIENDS_KEY] : []),
@@ -60,6 +62,19 @@ function applyAck(ack: FrameOfType<'message.ack'>, userId: string): QueryKey[] {
   );
 }
 
+function applyReadMarker(
+  marker: Schemas['ReadMarker'],
+  userId: string,
+): QueryKey[] {
+  const isListCurrent = addReadMarkerToList(marker);
+  return [
+    ...(isListCurrent ? [] : [CONVERSATION_LIST_KEY]),
+    marker.reader_id === userId
+      ? QUERY_ROOTS.me
+      : getConversationKey(marker.conversation_id),
+  ];
+}
+
 /** Writes the content of `frame` to the cache. Returns the keys of the queries that it made stale. */
 export function applyFrame(frame: ServerFrame, userId: string): QueryKey[] {
   switch (frame.type) {
@@ -71,16 +86,12 @@ export function applyFrame(frame: ServerFrame, userId: string): QueryKey[] {
       replaceMessage(frame);
       return [CONVERSATION_LIST_KEY];
     case 'message.read':
-      return frame.reader_id === userId
-        ? [CONVERSATION_LIST_KEY, QUERY_ROOTS.me]
-        : [getConversationKey(frame.conversation_id)];
+      return applyReadMarker(frame, userId);
     case 'state.changed':
       // A newer server can name a resource that this build does not have.
       return frame.resources.flatMap(name => KEYS_BY_RESOURCE[name] ?? []);
     case 'error':
-      return frame.code === 'not_found'
-        ? KEYS_BY_RESOURCE.conversations
-        : [QUERY_ROOTS.me];
+      return frame.code === 'not_found' ? KEYS_BY_RESOURCE.conversations : [];
     default:
       return [];
   }

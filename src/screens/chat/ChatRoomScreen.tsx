@@ -1,9 +1,12 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {LoadFallback} from '../../components/LoadFallback';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
+import {
+  discardUnavailableConversation,
+  isUnavailableError,
+} from '../../hooks/chat/unavailableConversation';
 import {useConversation} from '../../hooks/chat/useConversations';
-import {hasErrorCode} from '../../services/api/ApiError';
 import type {ScreenProps} from '../../utils/navigation';
 import {ChatRoom} from './components/ChatRoom';
 import {MessagesSkeleton} from './components/MessagesSkeleton';
@@ -13,8 +16,13 @@ export function ChatRoomScreen({route}: ScreenProps<'ChatRoom'>): ReactElement {
   const {conversationId} = route.params;
   const query = useConversation(conversationId);
 
-  // A deep link can carry an id that is not a UUID.
-  if (hasErrorCode(query.error, 'not_found', 'malformed_request')) {
+  // On leaving, so that refused messages have been seen before they are removed.
+  useEffect(
+    () => (): void => discardUnavailableConversation(conversationId),
+    [conversationId],
+  );
+
+  if (isUnavailableError(query.error)) {
     return <UnavailableRoom conversationId={conversationId} />;
   }
   if (query.data === undefined) {

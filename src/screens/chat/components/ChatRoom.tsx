@@ -8,6 +8,7 @@ import {ConversationStarters} from './ConversationStarters';
 import {MessageComposer} from './MessageComposer';
 import {MessageList, type MessageListHandle} from './MessageList';
 import {MessagesSkeleton} from './MessagesSkeleton';
+import {RoomAdvice} from './RoomAdvice';
 import {RoomHeader} from './RoomHeader';
 
 export function ChatRoom({
@@ -43,6 +44,7 @@ export function ChatRoom({
           rows={rows}
           partner={partner}
           olderHistory={olderHistory}
+          header={<RoomAdvice conversationId={id} />}
         />
       )}
     </ComposerScreen>

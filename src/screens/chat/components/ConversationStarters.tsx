@@ -9,6 +9,7 @@ import {useConversationGame} from '../../../hooks/chat/useConversationGame';
 import type {Conversation} from '../../../hooks/chat/useConversations';
 import {useMe} from '../../../hooks/session/useMe';
 import {getDraft, setDraft} from '../../../store/chat/drafts';
+import {RoomAdvice} from './RoomAdvice';
 
 function useStarters({id, partner}: Conversation): string[] {
   const {t} = useTranslation();
@@ -75,6 +76,7 @@ export function ConversationStarters({
           </Pressable>
         ))}
       </View>
+      <RoomAdvice conversationId={id} />
     </ScrollView>
   );
 }

@@ -10,21 +10,19 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  ActivityIndicator,
   Keyboard,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import {Button} from '../../../components/Button';
 import {ConfirmSheet} from '../../../components/ConfirmSheet';
 import {IconButton} from '../../../components/IconButton';
-import {useThemeColors} from '../../../components/theme/ThemeProvider';
 import type {DisplayUser} from '../../../components/useUserLabels';
 import type {MessageRowData} from '../../../hooks/chat/messageRows';
 import type {OlderHistory} from '../../../hooks/chat/useRoomHistory';
 import {removeQueuedMessages} from '../../../store/chat/messageQueue';
 import {MessageRow} from './MessageRow';
+import {OlderHistoryStatus} from './OlderHistoryStatus';
 
 export interface MessageListHandle {
   scrollToLatest: () => void;
@@ -34,6 +32,8 @@ interface MessageListProps {
   rows: MessageRowData[];
   partner: DisplayUser;
   olderHistory: OlderHistory;
+  /** Shown above the conversation's first message. */
+  header: ReactElement;
   ref: Ref<MessageListHandle>;
 }
 
@@ -45,42 +45,11 @@ const VISIBLE_CONTENT_POSITION = {
 };
 const CONTENT_STYLE = {paddingBottom: 8};
 
-function OlderHistoryStatus({
-  hasMore,
-  isError,
-  loadMore,
-}: OlderHistory): ReactElement | null {
-  const {t} = useTranslation();
-  const colors = useThemeColors();
-
-  if (!hasMore) {
-    return null;
-  }
-  return (
-    <View className="min-h-14 items-center justify-end px-gutter">
-      {isError ? (
-        <Button
-          variant="muted"
-          size="small"
-          icon="refresh"
-          label={t('chat.room.loadOlder')}
-          onPress={loadMore}
-        />
-      ) : (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors['text-muted']}
-          className="py-3"
-        />
-      )}
-    </View>
-  );
-}
-
 export function MessageList({
   rows,
   partner,
   olderHistory,
+  header,
   ref,
 }: MessageListProps): ReactElement {
   const {t} = useTranslation();
@@ -150,7 +119,13 @@ export function MessageList({
         onScroll={trackScrollPosition}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
-        ListHeaderComponent={<OlderHistoryStatus {...olderHistory} />}
+        ListHeaderComponent={
+          olderHistory.hasMore ? (
+            <OlderHistoryStatus {...olderHistory} />
+          ) : (
+            <View className="px-gutter pt-2">{header}</View>
+          )
+        }
       />
       {!isFollowing && (
         <IconButton

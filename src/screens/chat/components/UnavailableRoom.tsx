@@ -1,11 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
 import {ScrollScreen} from '../../../components/ScrollScreen';
 import {StackHeader} from '../../../components/StackHeader';
-import {discardConversation} from '../../../hooks/chat/discardConversation';
 import {useQueuedMessages} from '../../../hooks/chat/useQueuedMessages';
 import {MessageBubble} from './MessageBubble';
 import {SendFailure} from './SendFailure';
@@ -19,8 +18,6 @@ export function UnavailableRoom({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const queuedMessages = useQueuedMessages(conversationId);
-
-  useEffect(() => () => discardConversation(conversationId), [conversationId]);
 
   return (
     <ScrollScreen header={<StackHeader />}>

@@ -1,3 +1,4 @@
+import {hasErrorCode} from '../../services/api/ApiError';
 import {setDraft} from '../../store/chat/drafts';
 import {
   getQueuedMessages,
@@ -10,8 +11,17 @@ import {
   getRecentMessagesKey,
 } from './chatKeys';
 
-/** Removes what the device holds of a conversation that the server no longer returns. */
-export function discardConversation(conversationId: string): void {
+export function isUnavailableError(error: unknown): boolean {
+  // A deep link can carry an id that is not a UUID.
+  return hasErrorCode(error, 'not_found', 'malformed_request');
+}
+
+/** Removes what the device holds of a conversation if the server no longer returns it. */
+export function discardUnavailableConversation(conversationId: string): void {
+  const state = queryClient.getQueryState(getConversationKey(conversationId));
+  if (!isUnavailableError(state?.error)) {
+    return;
+  }
   for (const queryKey of [
     getConversationKey(conversationId),
     getRecentMessagesKey(conversationId),

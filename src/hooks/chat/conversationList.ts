@@ -1,0 +1,84 @@
+import type {Schemas} from '../../services/api/types';
+import {queryClient} from '../../store/queryClient';
+import type {CursorPages} from '../useCursorQuery';
+import {CONVERSATION_LIST_KEY} from './chatKeys';
+
+type Conversation = Schemas['Conversation'];
+type ConversationPages = CursorPages<Conversation>;
+
+export function findListedConversation(
+  conversationId: string,
+): Conversation | undefined {
+  return queryClient
+    .getQueryData<ConversationPages>(CONVERSATION_LIST_KEY)
+    ?.pages.flatMap(page => page.items)
+    .find(conversation => conversation.id === conversationId);
+}
+
+/** A fetch in flight would overwrite an edit, and an edit would mark a stale list as fresh. */
+function findEditableConversation(
+  conversationId: string,
+): Conversation | undefined {
+  const state = queryClient.getQueryState(CONVERSATION_LIST_KEY);
+  return state?.fetchStatus === 'idle' && !state.isInvalidated
+    ? findListedConversation(conversationId)
+    : undefined;
+}
+
+function editPages(
+  editItems: (items: Conversation[], pageIndex: number) => Conversation[],
+): void {
+  queryClient.setQueryData<ConversationPages>(
+    CONVERSATION_LIST_KEY,
+    data =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, pageIndex) => ({
+          ...page,
+          items: editItems(page.items, pageIndex),
+        })),
+      },
+  );
+}
+
+/** Moves the conversation to the top with `message`. Returns false when the list must be refetched instead. */
+export function addMessageToList(message: Schemas['Message']): boolean {
+  const conversation = findEditableConversation(message.conversation_id);
+  if (conversation === undefined) {
+    return false;
+  }
+  if (message.sequence_number !== conversation.last_sequence_number + 1) {
+    return message.sequence_number <= conversation.last_sequence_number;
+  }
+  const isReceived = message.sender_id === conversation.partner.user_id;
+  const updatedConversation = {
+    ...conversation,
+    last_message: message,
+    last_message_at: message.created_at,
+    last_sequence_number: message.sequence_number,
+    unread_count: conversation.unread_count + Number(isReceived),
+  };
+  editPages((items, pageIndex) => [
+    ...(pageIndex === 0 ? [updatedConversation] : []),
+    ...items.filter(item => item.id !== conversation.id),
+  ]);
+  return true;
+}
+
+/** Applies a marker that is at the last message. Returns false when the list must be refetched instead. */
+export function addReadMarkerToList(marker: Schemas['ReadMarker']): boolean {
+  const conversation = findEditableConversation(marker.conversation_id);
+  if (conversation?.last_sequence_number !== marker.sequence_number) {
+    return false;
+  }
+  const changes =
+    marker.reader_id === conversation.partner.user_id
+      ? {partner_read_sequence_number: marker.sequence_number}
+      : {read_sequence_number: marker.sequence_number, unread_count: 0};
+  editPages(items =>
+    items.map(item =>
+      item.id === conversation.id ? {...item, ...changes} : item,
+    ),
+  );
+  return true;
+}
