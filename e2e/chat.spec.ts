@@ -1,0 +1,138 @@
+import {
+  expect,
+  getCurrentRouteName,
+  getVisibleText,
+  navigateTo,
+  pressButton,
+  startDevServer,
+  test,
+} from './support';
+import {
+  connectLive,
+  createChat,
+  createNumberedBodies,
+  expectBodies,
+  getBubble,
+  getComposer,
+  postMessages,
+  readBodiesFrom,
+  sendMessage,
+} from './support/chat';
+
+test('two users on two server instances chat live, with read markers', async ({
+  createUser,
+  openApp,
+  server,
+}) => {
+  const {mio, natsuki, path} = await createChat(createUser);
+  const secondServer = await startDevServer(server.databaseUrl);
+  try {
+    const mioPage = await connectLive(await openApp(mio, {path}));
+    const natsukiPage = await connectLive(
+      await openApp(natsuki, {path, apiUrl: secondServer.url}),
+    );
+
+    await sendMessage(mioPage, '<b>こんにちは</b>');
+    await expectBodies(natsukiPage, ['<b>こんにちは</b>']);
+    await expect(getVisibleText(mioPage, '既読')).toBeVisible();
+    await sendMessage(natsukiPage, 'よろしく！');
+
+    await expectBodies(mioPage, ['<b>こんにちは</b>', 'よろしく！']);
+  } finally {
+    await secondServer.stop();
+  }
+});
+
+test('two devices of one user stay in step', async ({createUser, openApp}) => {
+  const {mio, natsuki, conversationId} = await createChat(createUser);
+  const [phone, tablet] = [await openApp(mio), await openApp(mio)];
+  await navigateTo(tablet, 'Chats');
+
+  await postMessages(natsuki, conversationId, ['1', '2']);
+  await expect(tablet.getByLabel('トーク、新着2件')).toBeVisible();
+  await expect(tablet.getByLabel('未読2件')).toBeVisible();
+
+  await navigateTo(phone, 'ChatRoom', {conversationId});
+  await expect(tablet.getByLabel('トーク、新着2件')).toBeHidden();
+  await expect(tablet.getByLabel('未読2件')).toBeHidden();
+
+  await sendMessage(phone, '別の端末から');
+  await expect(getVisibleText(tablet, '別の端末から')).toBeVisible();
+});
+
+test('a new friend moves from the top row to the list with the first message', async ({
+  createUser,
+  openApp,
+}) => {
+  const {mio} = await createChat(createUser);
+  const page = await openApp(mio);
+  await navigateTo(page, 'Chats');
+
+  await pressButton(page, 'なつきさんとトークをはじめる');
+  await pressButton(page, 'はじめまして！同じ阪神ファンです');
+  await pressButton(page, '送信');
+  await pressButton(page, '戻る');
+
+  await expect(
+    page.getByRole('button', {name: /なつき.*同じ阪神ファンです/}),
+  ).toBeVisible();
+  await expect(getVisibleText(page, '新しい友だち')).toBeHidden();
+});
+
+test('older history loads while scrolling up', async ({
+  createUser,
+  openApp,
+}) => {
+  const {mio, natsuki, conversationId, path} = await createChat(createUser);
+  const bodies = createNumberedBodies(115);
+  await postMessages(natsuki, conversationId, bodies);
+  const page = await openApp(mio, {path});
+  await expect(getBubble(page, '第115球')).toBeInViewport();
+
+  expect(await readBodiesFrom(page, '第1球')).toEqual(bodies);
+
+  await pressButton(page, '最新のメッセージへ');
+  await expect(getBubble(page, '第115球')).toBeInViewport();
+});
+
+test('a draft survives a restart', async ({createUser, openApp}) => {
+  const {mio, path} = await createChat(createUser);
+  const page = await openApp(mio, {path});
+
+  await getComposer(page).fill('書きかけです');
+  await page.reload();
+
+  await expect(getComposer(page)).toHaveValue('書きかけです');
+});
+
+test('a long press on a received message opens the safety menu', async ({
+  createUser,
+  openApp,
+}) => {
+  const {mio, natsuki, conversationId, path} = await createChat(createUser);
+  await postMessages(natsuki, conversationId, ['チケット売ります']);
+  const page = await openApp(mio, {path});
+
+  await getBubble(page, 'チケット売ります').hover();
+  await page.mouse.down();
+
+  await expect.poll(() => getCurrentRouteName(page)).toBe('SafetyMenu');
+});
+
+test('an open room disappears when the partner blocks the user', async ({
+  createUser,
+  openApp,
+}) => {
+  const {mio, natsuki, conversationId, path} = await createChat(createUser);
+  await postMessages(natsuki, conversationId, ['こんにちは']);
+  const page = await openApp(mio, {path});
+  await expectBodies(page, ['こんにちは']);
+
+  await natsuki.api.post('/blocks', {user_id: mio.user_id});
+
+  await expect(
+    getVisibleText(page, 'このトークは表示できません'),
+  ).toBeVisible();
+  await pressButton(page, 'トーク一覧へ');
+  await expect(getVisibleText(page, 'トークはまだありません')).toBeVisible();
+});
