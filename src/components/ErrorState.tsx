@@ -19,23 +19,19 @@ export function ErrorState({
   isCompact,
 }: ErrorStateProps): ReactElement {
   const {t} = useTranslation();
-
-  if (!useIsOnline()) {
-    return (
-      <EmptyState
-        illustration="offline"
-        title={t('components.offlineTitle')}
-        message={t('components.offlineMessage')}
-        isCompact={isCompact}
-      />
-    );
-  }
+  const isOnline = useIsOnline();
 
   return (
     <EmptyState
-      illustration="error"
-      title={t('components.errorTitle')}
-      message={message ?? t('components.errorMessage')}
+      illustration={isOnline ? 'error' : 'offline'}
+      title={
+        isOnline ? t('components.errorTitle') : t('components.offlineTitle')
+      }
+      message={
+        isOnline
+          ? message ?? t('components.errorMessage')
+          : t('components.offlineMessage')
+      }
       action={{
         label: t('common.retry'),
         icon: 'refresh',
