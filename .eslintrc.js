@@ -7,12 +7,19 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   message: `Dependencies point one way: ${LAYERS.join(' -> ')}.`,
 }));
 
+const componentZone = {
+  target: './src/components',
+  from: LAYERS.map(name => `./src/${name}`),
+  message: 'Components must not depend on the API, stores or screens.',
+};
+
 const sharedCodeZone = {
-  target: ['components', 'constants', 'i18n', 'utils', 'validation'].map(
+  target: ['constants', 'i18n', 'utils', 'validation'].map(
     name => `./src/${name}`,
   ),
   from: LAYERS.map(name => `./src/${name}`),
-  message: 'Shared code must not depend on the API, stores or screens.',
+  except: ['./api/types.ts'],
+  message: "Shared code may import only the API's types from the layers.",
 };
 
 const releaseCodeZone = {
@@ -41,7 +48,7 @@ module.exports = {
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'import/no-restricted-paths': [
       'error',
-      {zones: [...layerZones, sharedCodeZone, releaseCodeZone]},
+      {zones: [...layerZones, componentZone, sharedCodeZone, releaseCodeZone]},
     ],
     'no-restricted-imports': [
       'error',

@@ -4,6 +4,7 @@ import {AppRegistry} from 'react-native';
 import {parseReleaseApiUrl} from '../src/services/api/config';
 import {API_URL, createErrorResponse, createMe, mockApi} from './support';
 
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-secure-store', () => ({
   getItemAsync: jest.fn(async () => null),
   setItemAsync: jest.fn(),
