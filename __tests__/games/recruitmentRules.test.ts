@@ -1,6 +1,6 @@
 import type {Schemas} from '../../src/services/api/types';
 import {addDays, getJstToday} from '../../src/utils/dates';
-import {getRecruitmentStatus} from '../../src/utils/recruitments';
+import {getRecruitmentStatus} from '../../src/hooks/recruitments/recruitmentStatus';
 import {
   listConditions,
   toggleCondition,

@@ -1,5 +1,4 @@
 import {z} from 'zod';
-import type {Schemas} from '../services/api/types';
 import {addDays, getJstToday, type IsoDate} from '../utils/dates';
 import {createTextSchema} from './text';
 
@@ -42,7 +41,8 @@ export function createGameValues(params: GameParams = {}): GameValues {
   };
 }
 
-export function toGameValues(game: Schemas['Game']): GameValues {
+/** Form values for a saved game, whose `venue` is also set when it has a fixture. */
+export function toGameValues(game: GameValues): GameValues {
   return {
     date: game.date,
     fixture_id: game.fixture_id,

@@ -1,9 +1,9 @@
 import {z} from 'zod';
-import type {Schemas} from '../services/api/types';
 import {gameSchema} from './game';
+import type {ProfileValues} from './profile';
 import {createTextSchema} from './text';
 
-type Condition = Schemas['RecruitmentCondition'];
+type Condition = (typeof CONDITIONS)[number];
 
 export const CAPACITIES = [1, 2, 3, 4, 5];
 export const MAX_NOTE_LENGTH = 300;
@@ -14,7 +14,7 @@ const CONDITIONS = [
   'home_side',
   'visitor_side',
   'late_arrival_allowed',
-] as const satisfies Condition[];
+] as const;
 const OPPOSITE_CONDITIONS: Partial<Record<Condition, Condition>> = {
   home_side: 'visitor_side',
   visitor_side: 'home_side',
@@ -36,7 +36,7 @@ export type RecruitmentValues = z.infer<typeof recruitmentSchema>;
 
 /** Only a female profile can create or list a women-only recruitment. */
 export function listConditions(
-  gender: Schemas['Gender'] | undefined,
+  gender: ProfileValues['gender'] | undefined,
 ): Condition[] {
   return CONDITIONS.filter(
     condition => condition !== 'women_only' || gender === 'female',

@@ -54,7 +54,9 @@ export function useApply(
     onSuccess: application => storeOwnApplication(recruitmentId, application),
     onError: error => showErrorToast(error),
     // A refusal means that the cached recruitment is out of date.
-    onSettled: () => void invalidateRoots('recruitments'),
+    onSettled: () => {
+      void invalidateRoots('recruitments');
+    },
   });
 }
 
@@ -76,7 +78,8 @@ export function useApplicationAction(
       }
     },
     // An acceptance also opens a conversation and reveals seat areas.
-    onSettled: () =>
-      void invalidateRoots('recruitments', 'conversations', 'users', 'plans'),
+    onSettled: () => {
+      void invalidateRoots('recruitments', 'conversations', 'users', 'plans');
+    },
   });
 }

@@ -7,7 +7,7 @@ import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {queryClient} from '../../store/queryClient';
 import type {IsoDate} from '../../utils/dates';
-import {countOpenApplications} from '../../utils/recruitments';
+import {countOpenApplications} from './recruitmentStatus';
 import {QUERY_ROOTS} from '../queryKeys';
 import {useCursorQuery, type CursorPages} from '../useCursorQuery';
 

@@ -9,7 +9,7 @@ import {useLanguage} from '../../../components/useLanguage';
 import {useClubRecords, useVenues} from '../../../hooks/games/useReferenceData';
 import {useMe} from '../../../hooks/session/useMe';
 import type {Schemas} from '../../../services/api/types';
-import {findVenue, searchVenues} from '../../../utils/venues';
+import {findVenue, searchVenues} from '../../../hooks/games/venueSearch';
 import {MAX_VENUE_LENGTH, type GameValues} from '../../../validation/game';
 
 const MAX_SUGGESTION_COUNT = 12;

@@ -9,7 +9,7 @@ import type {Schemas} from '../../../services/api/types';
 import {
   getRecruitmentStatus,
   type RecruitmentStatus,
-} from '../../../utils/recruitments';
+} from '../../../hooks/recruitments/recruitmentStatus';
 import {SectionHeading} from '../../games/components/SectionHeading';
 import {ApplicantRow, type Decision} from './ApplicantRow';
 import {DecisionSheet, type PendingDecision} from './DecisionSheet';

@@ -6,7 +6,10 @@ import {ListRow} from '../../../components/ListRow';
 import {ListSection} from '../../../components/ListSection';
 import {useOwnRecruitments} from '../../../hooks/recruitments/useRecruitments';
 import type {IsoDate} from '../../../utils/dates';
-import {isGameUpcoming, isMember} from '../../../utils/recruitments';
+import {
+  isGameUpcoming,
+  isMember,
+} from '../../../hooks/recruitments/recruitmentStatus';
 
 /** The recruitments on `date` that the user owns or is accepted to, with their meeting notes. */
 export function DayCompanions({date}: {date: IsoDate}): ReactElement | null {

@@ -7,7 +7,7 @@ import {useApplicationAction} from '../../../hooks/recruitments/useApplications'
 import {useCloseRecruitment} from '../../../hooks/recruitments/useRecruitmentMutations';
 import {getErrorMessage} from '../../../services/api/errorMessages';
 import type {Schemas} from '../../../services/api/types';
-import {isGameUpcoming} from '../../../utils/recruitments';
+import {isGameUpcoming} from '../../../hooks/recruitments/recruitmentStatus';
 
 interface ConfirmedButtonProps {
   name: 'close' | 'withdraw' | 'leave';

@@ -11,7 +11,7 @@ import type {Schemas} from '../../../services/api/types';
 import {
   countOpenApplications,
   getRecruitmentStatus,
-} from '../../../utils/recruitments';
+} from '../../../hooks/recruitments/recruitmentStatus';
 import {ConditionTags} from './ConditionTags';
 import {STATUS_TONES} from './statusTones';
 

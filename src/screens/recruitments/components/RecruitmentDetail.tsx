@@ -16,7 +16,7 @@ import {
   getRecruitmentStatus,
   isGameUpcoming,
   isMember,
-} from '../../../utils/recruitments';
+} from '../../../hooks/recruitments/recruitmentStatus';
 import {SafetyAdvice} from '../../safety/components/SafetyAdvice';
 import {AddPlanButton} from './AddPlanButton';
 import {Applicants} from './Applicants';

@@ -7,7 +7,7 @@ import {Seats} from '../../../components/Seats';
 import {Text} from '../../../components/Text';
 import {UserRow} from '../../../components/UserRow';
 import type {Schemas} from '../../../services/api/types';
-import {isGameUpcoming} from '../../../utils/recruitments';
+import {isGameUpcoming} from '../../../hooks/recruitments/recruitmentStatus';
 
 /** The owner, the note and the seats. */
 export function RecruitmentSummary({

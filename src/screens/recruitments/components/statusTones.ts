@@ -1,5 +1,5 @@
 import type {Tone} from '../../../components/theme/tones';
-import type {RecruitmentStatus} from '../../../utils/recruitments';
+import type {RecruitmentStatus} from '../../../hooks/recruitments/recruitmentStatus';
 
 export const STATUS_TONES: Partial<Record<RecruitmentStatus, Tone>> = {
   pending: 'secondary',

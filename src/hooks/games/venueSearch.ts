@@ -1,5 +1,5 @@
-import type {Schemas} from '../services/api/types';
-import {toLookupKey} from './text';
+import type {Schemas} from '../../services/api/types';
+import {toLookupKey} from '../../utils/text';
 
 type Venue = Schemas['Venue'];
 

@@ -1,5 +1,5 @@
-import type {Schemas} from '../services/api/types';
-import {getJstToday} from './dates';
+import type {Schemas} from '../../services/api/types';
+import {getJstToday} from '../../utils/dates';
 
 type Recruitment = Schemas['Recruitment'];
 
