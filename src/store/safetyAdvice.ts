@@ -10,7 +10,7 @@ interface SafetyAdviceState {
 
 export const useSafetyAdviceStore = createUserStore<SafetyAdviceState>(
   'safety-advice',
-  set => ({
+  (set): SafetyAdviceState => ({
     dismissedTopics: [],
     dismissTopic: topic =>
       set(state => ({dismissedTopics: [...state.dismissedTopics, topic]})),
