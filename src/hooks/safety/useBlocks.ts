@@ -38,7 +38,9 @@ export function useBlockedUsers(): UseInfiniteQueryResult<BlockedUser[]> {
 export function useBlockUser(): UseMutationResult<unknown, Error, string> {
   return useMutation({
     mutationFn: userId => api.POST('/blocks', {body: {user_id: userId}}),
-    onSuccess: () => void invalidateOtherUsers(),
+    onSuccess: () => {
+      void invalidateOtherUsers();
+    },
   });
 }
 

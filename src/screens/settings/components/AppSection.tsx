@@ -22,7 +22,7 @@ export function AppSection(): ReactElement {
         icon="bell"
         tone="accent"
         title={t('safety.settings.notifications.title')}
-        value={
+        description={
           restriction === null
             ? undefined
             : t(`safety.settings.notifications.${restriction}Summary`)
