@@ -26,7 +26,8 @@ textarea {
 }
 
 /* Tailwind's reset would override the placeholderTextColor prop. */
-#root ::placeholder {
+#root ::placeholder,
+#root :placeholder-shown {
   color: var(--placeholderTextColor);
 }
 
