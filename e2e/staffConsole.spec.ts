@@ -10,13 +10,11 @@ test.use({viewport: {width: 1280, height: 900}});
 
 async function uploadSchedule(page: Page, content: string): Promise<void> {
   await page.goto(new URL('/staff/imports', page.url()).href);
-  await page
-    .getByLabel(/^日程ファイル/)
-    .setInputFiles({
-      name: 'schedule.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(content),
-    });
+  await page.getByLabel(/^日程ファイル/).setInputFiles({
+    name: 'schedule.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
   await pressButton(page, '変更内容を確認');
 }
 
