@@ -61,6 +61,16 @@ it('aborts a request that never completes', async () => {
   expect(await result).toMatchObject({code: 'timeout'});
 });
 
+it('times out when the response body never settles, as on Android', async () => {
+  jest.useFakeTimers();
+  global.fetch = async () => ({ok: true, text: () => new Promise(() => {})});
+
+  const result = api.GET('/me').catch(error => error);
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await result).toMatchObject({code: 'timeout'});
+});
+
 it('tells the user when a rate limit ends', async () => {
   mockApi({
     'GET /me': () =>

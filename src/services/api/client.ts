@@ -12,6 +12,19 @@ class ApiRequest extends Request {
   }
 }
 
+/** On Android, Expo's `response.text()` never settles after an abort or a lost connection. */
+function readBodyText(
+  response: Response,
+  signal: AbortSignal,
+): Promise<string> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () =>
+      reject(new Error('request aborted while reading the response body')),
+    );
+    response.text().then(resolve, reject);
+  });
+}
+
 /** Reads the entire body within the timeout, since a connection can stall after the headers. */
 async function fetchWithTimeout(request: Request): Promise<Response> {
   const controller = new AbortController();
@@ -20,7 +33,7 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
   request.signal?.addEventListener('abort', abortRequest);
   try {
     const response = await fetch(request, {signal: controller.signal});
-    const bodyText = await response.text();
+    const bodyText = await readBodyText(response, controller.signal);
     if (!response.ok) {
       throw parseApiError(response.status, bodyText);
     }
