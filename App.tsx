@@ -1,7 +1,7 @@
 import './global.css';
 import './src/i18n';
 import {QueryClientProvider} from '@tanstack/react-query';
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -27,6 +27,8 @@ interface AppProps {
 export function App({apiUrl, services, children}: AppProps): ReactElement {
   const isReady = useAppStartup(apiUrl, services.tokenStorage);
   const theme = usePreferencesStore(state => state.theme);
+
+  useEffect(() => services.setSystemTheme(theme), [services, theme]);
 
   return (
     <GestureHandlerRootView>

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {fireEvent, screen} from '@testing-library/react-native';
-import {Linking, Platform} from 'react-native';
+import {Appearance, Linking, Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {nativeServices} from '../src/services/native';
 import {renderScreen} from './support';
@@ -30,6 +30,17 @@ it('opens the system settings', async () => {
   await nativeServices.deviceSettings.openSettings();
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('applies the theme %s to system dialogs', (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  nativeServices.setSystemTheme(theme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });
 
 it('has no store adapter and reports push as unavailable', async () => {

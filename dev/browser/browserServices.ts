@@ -28,5 +28,9 @@ export const browserServices: AppServices = {
         : systemPhotoLibrary.pickPhoto(),
   },
   shareJsonFile: downloadJsonFile,
+  setSystemTheme: theme => {
+    document.documentElement.style.colorScheme =
+      theme === 'system' ? 'light dark' : theme;
+  },
   DatePicker: BrowserDatePicker,
 };

@@ -1,4 +1,5 @@
 import {createContext, useContext, type ComponentType} from 'react';
+import type {ThemePreference} from '../components/theme/ThemeProvider';
 import type {IsoDate} from '../utils/dates';
 import type {BillingService} from './billing/BillingService';
 import type {PushService} from './push';
@@ -43,6 +44,8 @@ export interface AppServices {
   photoLibrary: PhotoLibrary;
   /** Offers a JSON document to other apps as a file. */
   shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  /** Applies the theme to system dialogs, menus and the share sheet. */
+  setSystemTheme: (theme: ThemePreference) => void;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

@@ -1,4 +1,4 @@
-import {Linking} from 'react-native';
+import {Appearance, Linking} from 'react-native';
 import type {AppServices} from '../appServices';
 import {unavailablePushService} from '../push';
 import {secureTokenStorage} from './secureTokenStorage';
@@ -13,5 +13,7 @@ export const nativeServices: AppServices = {
   deviceSettings: {openSettings: () => Linking.openSettings()},
   photoLibrary: systemPhotoLibrary,
   shareJsonFile,
+  setSystemTheme: theme =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   DatePicker: SystemDatePicker,
 };
