@@ -1,3 +1,4 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import {ConfirmSheet} from '../../src/components/ConfirmSheet';
@@ -38,4 +39,34 @@ it('ignores Android back while the confirmed action is pending', async () => {
     isHandled: true,
     closeCount: 0,
   });
+});
+
+it('closes the sheet when another screen opens', async () => {
+  const Stack = createNativeStackNavigator();
+  const onClose = jest.fn();
+  let navigation;
+  renderScreen(() => (
+    <Stack.Navigator>
+      <Stack.Screen name="First">
+        {props => {
+          navigation = props.navigation;
+          return (
+            <ConfirmSheet
+              isOpen
+              title="削除しますか？"
+              confirmLabel="削除"
+              onConfirm={jest.fn()}
+              onClose={onClose}
+            />
+          );
+        }}
+      </Stack.Screen>
+      <Stack.Screen name="Second">{() => null}</Stack.Screen>
+    </Stack.Navigator>
+  ));
+  await screen.findByText('削除しますか？');
+
+  act(() => navigation.navigate('Second'));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

@@ -4,8 +4,10 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import {NavigationContext} from '@react-navigation/native';
 import {
   useCallback,
+  useContext,
   useEffect,
   useRef,
   useState,
@@ -13,8 +15,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
-import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import {BackHandler, Keyboard, View} from 'react-native';
 import {Portal} from 'react-native-portalize';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -36,7 +37,7 @@ export interface SheetProps {
   /** Renders without a portal, for a native modal route, which iOS presents above the portal host. */
   isInline?: boolean;
   glow?: GlowTone;
-  /** Rendered at the portal host, so it reads no context provided below the host. */
+  /** Rendered at the portal host, so it reads no context provided below the host. The sheet does not avoid the keyboard. */
   children: ReactNode;
 }
 
@@ -123,47 +124,50 @@ function SheetPanel({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-      <View role="dialog" aria-modal aria-label={title} className="flex-1">
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          topInset={insets.top + 24}
-          animationConfigs={ANIMATION_CONFIG}
-          enablePanDownToClose={isDismissible}
-          onChange={() => setIsMeasured(true)}
-          onClose={handleAnimatedClose}
-          backdropComponent={renderBackdrop}
-          backgroundComponent={renderBackground}
-          handleComponent={SheetHandle}>
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            <View
-              className="gap-3 px-gutter"
-              style={{paddingBottom: insets.bottom + 16}}>
-              {!isTitleHidden && (
-                <View className="flex-row items-center gap-2">
-                  <Text role="heading" variant="title" className="flex-1">
-                    {title}
-                  </Text>
-                  <IconButton
-                    icon="close"
-                    variant="plain"
-                    size={48}
-                    label={t('common.close')}
-                    onPress={onClose}
-                    isDisabled={!isDismissible}
-                    className="-mr-3"
-                  />
-                </View>
-              )}
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </KeyboardAvoidingView>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={isDismissible ? onClose : undefined}
+      className="absolute inset-0">
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        topInset={insets.top + 24}
+        animationConfigs={ANIMATION_CONFIG}
+        enablePanDownToClose={isDismissible}
+        onChange={() => setIsMeasured(true)}
+        onClose={handleAnimatedClose}
+        backdropComponent={renderBackdrop}
+        backgroundComponent={renderBackground}
+        handleComponent={SheetHandle}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            className="gap-3 px-gutter"
+            style={{paddingBottom: insets.bottom + 16}}>
+            {!isTitleHidden && (
+              <View className="flex-row items-center gap-2">
+                <Text role="heading" variant="title" className="flex-1">
+                  {title}
+                </Text>
+                <IconButton
+                  icon="close"
+                  variant="plain"
+                  size={48}
+                  label={t('common.close')}
+                  onPress={onClose}
+                  isDisabled={!isDismissible}
+                  className="-mr-3"
+                />
+              </View>
+            )}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
   );
 }
 
@@ -173,14 +177,25 @@ export function Sheet({
   onClosed,
   ...props
 }: SheetProps): ReactElement | null {
+  const {isOpen, onClose} = props;
+  const navigation = useContext(NavigationContext);
   const [isMounted, setIsMounted] = useState(false);
 
   useEffect(() => {
-    if (props.isOpen) {
+    if (isOpen) {
       Keyboard.dismiss();
       setIsMounted(true);
     }
-  }, [props.isOpen]);
+  }, [isOpen]);
+
+  // The portal is above the navigator, so the sheet would cover a screen that a link or a toast opens.
+  useEffect(
+    () =>
+      isOpen && !isInline
+        ? navigation?.addListener('blur', onClose)
+        : undefined,
+    [isOpen, isInline, navigation, onClose],
+  );
 
   if (!isMounted) {
     return null;
