@@ -19,6 +19,22 @@ import {
   sendMessage,
 } from './support/chat';
 
+test('the latest message stays visible when the keyboard shortens the room', async ({
+  createUser,
+  openApp,
+}) => {
+  const {mio, natsuki, conversationId, path} = await createChat(createUser);
+  const bodies = createNumberedBodies(30);
+  await postMessages(natsuki, conversationId, bodies);
+  const page = await openApp(mio, {path});
+  const latestBubble = getBubble(page, bodies.at(-1));
+  await expect(latestBubble).toBeInViewport();
+
+  await page.setViewportSize({width: 390, height: 500});
+
+  await expect(latestBubble).toBeInViewport();
+});
+
 test('two users on two server instances chat live, with read markers', async ({
   createUser,
   openApp,

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useCallback, useMemo} from 'react';
 import type {LoadState} from '../../components/LoadFallback';
 import {buildMessageRows, type MessageRowData} from './messageRows';
 import type {Conversation} from './useConversations';
@@ -63,16 +63,19 @@ export function useRoomHistory(conversation: Conversation): RoomHistory {
   useReadMarker(id, lastUnreadMessage?.sequence_number);
 
   const hasMore = (messages?.[0]?.sequence_number ?? 1) > 1;
+  const hasRecentMessages = recentQuery.data !== undefined;
+  const {refetch: refetchRecentMessages} = recentQuery;
+  const {fetchNextPage: fetchOlderPage} = olderQuery;
 
-  function loadMore(): void {
-    if (recentQuery.data === undefined) {
-      void recentQuery.refetch({cancelRefetch: false});
+  const loadMore = useCallback((): void => {
+    if (!hasRecentMessages) {
+      void refetchRecentMessages({cancelRefetch: false});
     } else if (hasMore) {
-      void olderQuery.fetchNextPage({cancelRefetch: false});
+      void fetchOlderPage({cancelRefetch: false});
     }
-  }
+  }, [hasRecentMessages, hasMore, refetchRecentMessages, fetchOlderPage]);
 
-  const {isError, isFetching} = recentQuery.data ? olderQuery : recentQuery;
+  const {isError, isFetching} = hasRecentMessages ? olderQuery : recentQuery;
   return {
     rows,
     query: recentQuery,

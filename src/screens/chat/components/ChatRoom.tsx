@@ -8,7 +8,6 @@ import {ConversationStarters} from './ConversationStarters';
 import {MessageComposer} from './MessageComposer';
 import {MessageList, type MessageListHandle} from './MessageList';
 import {MessagesSkeleton} from './MessagesSkeleton';
-import {RoomAdvice} from './RoomAdvice';
 import {RoomHeader} from './RoomHeader';
 
 export function ChatRoom({
@@ -41,10 +40,10 @@ export function ChatRoom({
       {rows !== undefined && rows.length > 0 && (
         <MessageList
           ref={listRef}
+          conversationId={id}
           rows={rows}
           partner={partner}
-          olderHistory={olderHistory}
-          header={<RoomAdvice conversationId={id} />}
+          {...olderHistory}
         />
       )}
     </ComposerScreen>

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
+  memo,
   useCallback,
   useImperativeHandle,
   useRef,
@@ -23,17 +24,16 @@ import type {OlderHistory} from '../../../hooks/chat/useRoomHistory';
 import {removeQueuedMessages} from '../../../store/chat/messageQueue';
 import {MessageRow} from './MessageRow';
 import {OlderHistoryStatus} from './OlderHistoryStatus';
+import {RoomAdvice} from './RoomAdvice';
 
 export interface MessageListHandle {
   scrollToLatest: () => void;
 }
 
-interface MessageListProps {
+interface MessageListProps extends OlderHistory {
+  conversationId: string;
   rows: MessageRowData[];
   partner: DisplayUser;
-  olderHistory: OlderHistory;
-  /** Shown above the conversation's first message. */
-  header: ReactElement;
   ref: Ref<MessageListHandle>;
 }
 
@@ -45,12 +45,13 @@ const VISIBLE_CONTENT_POSITION = {
 };
 const CONTENT_STYLE = {paddingBottom: 8};
 
-export function MessageList({
+/** Memoized, because each render of a FlashList measures its cells, and the room renders for every request that it makes. */
+export const MessageList = memo(function MessageListContent({
+  conversationId,
   rows,
   partner,
-  olderHistory,
-  header,
   ref,
+  ...olderHistory
 }: MessageListProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -89,6 +90,13 @@ export function MessageList({
     );
   }
 
+  // The keyboard and a growing composer shorten the list, which would hide its end.
+  function keepLatestVisible(): void {
+    if (isFollowing) {
+      scrollToLatest();
+    }
+  }
+
   function deleteMessage(): void {
     if (deletionClientId !== null) {
       removeQueuedMessages([deletionClientId]);
@@ -97,7 +105,7 @@ export function MessageList({
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={keepLatestVisible}>
       <FlashList
         ref={listRef}
         testID="message-list"
@@ -123,7 +131,9 @@ export function MessageList({
           olderHistory.hasMore ? (
             <OlderHistoryStatus {...olderHistory} />
           ) : (
-            <View className="px-gutter pt-2">{header}</View>
+            <View className="px-gutter pt-2">
+              <RoomAdvice conversationId={conversationId} />
+            </View>
           )
         }
       />
@@ -148,4 +158,4 @@ export function MessageList({
       />
     </View>
   );
-}
+});
