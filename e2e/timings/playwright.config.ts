@@ -1,7 +1,7 @@
 import {defineConfig} from '@playwright/test';
 import baseConfig from '../../playwright.config';
 
-// Measurements, not tests: `node scripts/playwright.mjs --config e2e/timings`.
+// Measurements, not tests: `npm run bench:app`.
 export default defineConfig({
   ...baseConfig,
   globalSetup: '../support/globalSetup.ts',

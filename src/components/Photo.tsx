@@ -52,6 +52,8 @@ export function Photo({
         <Image
           source={{uri: url.startsWith('/') ? baseUrl + url : url}}
           recyclingKey={url}
+          // The default, `disk`, decodes a photo again each time a list cell is recycled.
+          cachePolicy="memory-disk"
           contentFit={contentFit}
           accessibilityLabel=""
           transition={isMotionReduced ? 0 : 150}

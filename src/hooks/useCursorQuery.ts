@@ -1,11 +1,15 @@
 import {
+  hashKey,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import {useEffect} from 'react';
 import type {CursorPage} from '../services/api/types';
+import {queryClient} from '../store/queryClient';
+import {hasFewPages, trimCachedPages} from './cachedPages';
 
 type Cursor = string | undefined;
 
@@ -41,7 +45,23 @@ export function useCursorQuery<Item>({
   getItemId,
   ...options
 }: CursorQueryOptions<Item>): UseInfiniteQueryResult<Item[]> {
+  const queryHash = hashKey(options.queryKey);
+
+  // Declared first, so this hook's own observer is still subscribed during the cleanup.
+  useEffect(
+    () => (): void => {
+      const query = queryClient.getQueryCache().get(queryHash);
+      if (query?.getObserversCount() === 1) {
+        trimCachedPages(query.queryKey);
+      }
+    },
+    [queryHash],
+  );
+
   return useInfiniteQuery({
+    // A list that the user has scrolled far into stays in place.
+    refetchOnWindowFocus: query => hasFewPages(query.state.data),
+    refetchOnReconnect: query => hasFewPages(query.state.data),
     ...options,
     queryFn: ({pageParam, signal}) => fetchPage(pageParam, signal),
     initialPageParam: undefined as Cursor,

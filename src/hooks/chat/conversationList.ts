@@ -1,18 +1,16 @@
 import type {Schemas} from '../../services/api/types';
 import {queryClient} from '../../store/queryClient';
-import type {CursorPages} from '../useCursorQuery';
+import {listCachedItems, updateCachedPages} from '../cachedPages';
 import {CONVERSATION_LIST_KEY} from './chatKeys';
 
 type Conversation = Schemas['Conversation'];
-type ConversationPages = CursorPages<Conversation>;
 
 export function findListedConversation(
   conversationId: string,
 ): Conversation | undefined {
-  return queryClient
-    .getQueryData<ConversationPages>(CONVERSATION_LIST_KEY)
-    ?.pages.flatMap(page => page.items)
-    .find(conversation => conversation.id === conversationId);
+  return listCachedItems<Conversation>(CONVERSATION_LIST_KEY).find(
+    conversation => conversation.id === conversationId,
+  );
 }
 
 /** A fetch in flight would overwrite an edit, and an edit would mark a stale list as fresh. */
@@ -23,22 +21,6 @@ function findEditableConversation(
   return state?.fetchStatus === 'idle' && !state.isInvalidated
     ? findListedConversation(conversationId)
     : undefined;
-}
-
-function editPages(
-  editItems: (items: Conversation[], pageIndex: number) => Conversation[],
-): void {
-  queryClient.setQueryData<ConversationPages>(
-    CONVERSATION_LIST_KEY,
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, pageIndex) => ({
-          ...page,
-          items: editItems(page.items, pageIndex),
-        })),
-      },
-  );
 }
 
 /** Moves the conversation to the top with `message`. Returns false when the list must be refetched instead. */
@@ -58,7 +40,7 @@ export function addMessageToList(message: Schemas['Message']): boolean {
     last_sequence_number: message.sequence_number,
     unread_count: conversation.unread_count + Number(isReceived),
   };
-  editPages((items, pageIndex) => [
+  updateCachedPages<Conversation>(CONVERSATION_LIST_KEY, (items, pageIndex) => [
     ...(pageIndex === 0 ? [updatedConversation] : []),
     ...items.filter(item => item.id !== conversation.id),
   ]);
@@ -75,7 +57,7 @@ export function addReadMarkerToList(marker: Schemas['ReadMarker']): boolean {
     marker.reader_id === conversation.partner.user_id
       ? {partner_read_sequence_number: marker.sequence_number}
       : {read_sequence_number: marker.sequence_number, unread_count: 0};
-  editPages(items =>
+  updateCachedPages<Conversation>(CONVERSATION_LIST_KEY, items =>
     items.map(item =>
       item.id === conversation.id ? {...item, ...changes} : item,
     ),

@@ -1,13 +1,13 @@
 import type {QueryKey} from '@tanstack/react-query';
 import type {Schemas} from '../../services/api/types';
 import {queryClient} from '../../store/queryClient';
+import {listCachedItems, updateCachedPages} from '../cachedPages';
 import {QUERY_ROOTS} from '../queryKeys';
-import type {CursorPages} from '../useCursorQuery';
 
 export type Post = Schemas['Post'];
 export type Comment = Schemas['Comment'];
 
-export const FEEDS_KEY = [...QUERY_ROOTS.posts, 'feed'];
+const FEEDS_KEY = [...QUERY_ROOTS.posts, 'feed'];
 export const LATEST_PAGES_KEY = [...QUERY_ROOTS.posts, 'latest-page'];
 
 export function getFeedKey(clubId: number | null): QueryKey {
@@ -22,30 +22,8 @@ export function getCommentsKey(postId: string): QueryKey {
   return [...QUERY_ROOTS.comments, postId];
 }
 
-/** Replaces the items of each page of every cached list under `queryKey`. */
-export function updateCachedPages<Item>(
-  queryKey: QueryKey,
-  updateItems: (items: Item[], pageIndex: number) => Item[],
-): void {
-  queryClient.setQueriesData<CursorPages<Item>>(
-    {queryKey},
-    data =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, pageIndex) => ({
-          ...page,
-          items: updateItems(page.items, pageIndex),
-        })),
-      },
-  );
-}
-
 export function findFeedPost(postId: string): Post | undefined {
-  return queryClient
-    .getQueriesData<CursorPages<Post>>({queryKey: FEEDS_KEY})
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(page => page.items)
-    .find(post => post.id === postId);
+  return listCachedItems<Post>(FEEDS_KEY).find(post => post.id === postId);
 }
 
 export function prependFeedPost(post: Post): void {

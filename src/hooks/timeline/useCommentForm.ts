@@ -8,14 +8,10 @@ import {
 } from '../../services/submissionKey';
 import {queryClient} from '../../store/queryClient';
 import {commentSchema, type CommentValues} from '../../validation/timeline';
+import {updateCachedPages} from '../cachedPages';
 import type {CursorPages} from '../useCursorQuery';
 import {useFormSubmit, type FormSubmit} from '../useFormSubmit';
-import {
-  getCommentsKey,
-  getPostKey,
-  updateCachedPages,
-  type Comment,
-} from './timelineCache';
+import {getCommentsKey, getPostKey, type Comment} from './timelineCache';
 
 /** Where a sent comment is shown: first while later comments are still unloaded, else last. */
 export type CommentPosition = 'first' | 'last';

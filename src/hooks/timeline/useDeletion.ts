@@ -2,11 +2,11 @@ import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {hasErrorCode} from '../../services/api/ApiError';
 import {api, unwrapResponse} from '../../services/api/client';
 import {queryClient} from '../../store/queryClient';
+import {updateCachedPages} from '../cachedPages';
 import {
   getCommentsKey,
   getPostKey,
   removeFeedPost,
-  updateCachedPages,
   type Comment,
 } from './timelineCache';
 

@@ -6,8 +6,7 @@ import {ChipRow} from '../../components/ChipRow';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {UserGrid} from '../../components/UserGrid';
-import {useUserList} from '../../hooks/discovery/useUserList';
-import {invalidateRoots} from '../../hooks/queryKeys';
+import {refreshUserLists, useUserList} from '../../hooks/discovery/useUserList';
 import {useMe} from '../../hooks/session/useMe';
 import {MainTabHeader} from '../shared/MainTabHeader';
 import {DailyLikeBanner} from './components/DailyLikeBanner';
@@ -77,8 +76,7 @@ export function HomeScreen(): ReactElement {
         items={query.data}
         header={header}
         empty={empty}
-        onRefresh={() => invalidateRoots('users', 'me')}
-        onPressUser={userId => navigation.navigate('UserDetail', {userId})}
+        onRefresh={refreshUserLists}
       />
     </Screen>
   );

@@ -24,7 +24,6 @@ export function PlayerFansScreen({
       <UserGrid
         query={query}
         items={query.data}
-        onPressUser={userId => navigation.push('UserDetail', {userId})}
         header={
           <Card glow="accent" className="mb-1 flex-row items-center gap-3 p-4">
             <IconCircle icon="star" tone="accent" size={48} />

@@ -64,7 +64,6 @@ function SearchResults({
         testID="search-results"
         query={results}
         items={results.data}
-        onPressUser={userId => navigation.navigate('UserDetail', {userId})}
         empty={
           <EmptyState
             illustration="noMatches"
