@@ -35,9 +35,11 @@ interface FixtureCardProps {
 
 function ClubName({clubId}: {clubId: number}): ReactElement {
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       <ClubBadge clubId={clubId} size={26} />
-      <Text weight="bold">{useClub(clubId).shortName}</Text>
+      <Text weight="bold" className="shrink">
+        {useClub(clubId).shortName}
+      </Text>
     </View>
   );
 }

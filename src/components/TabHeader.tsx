@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 
 import {Avatar} from './Avatar';
 import {HeaderSurface} from './HeaderSurface';
@@ -39,7 +39,8 @@ export function TabHeader({
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          className="ml-1 flex-1">
+          className="ml-1 flex-1"
+          style={styles.title}>
           {title}
         </Text>
         <Pressable
@@ -70,3 +71,8 @@ export function TabHeader({
     </HeaderSurface>
   );
 }
+
+const styles = StyleSheet.create({
+  // `adjustsFontSizeToFit` cannot reduce a fixed line height, so it would shrink the text to its minimum.
+  title: {lineHeight: undefined},
+});

@@ -8,7 +8,6 @@ import ArrowUp2 from 'iconsax-react-native/dist/cjs/ArrowUp2';
 import Cake from 'iconsax-react-native/dist/cjs/Cake';
 import Calendar from 'iconsax-react-native/dist/cjs/Calendar';
 import CalendarAdd from 'iconsax-react-native/dist/cjs/CalendarAdd';
-import Camera from 'iconsax-react-native/dist/cjs/Camera';
 import Card from 'iconsax-react-native/dist/cjs/Card';
 import Clock from 'iconsax-react-native/dist/cjs/Clock';
 import CloseCircle from 'iconsax-react-native/dist/cjs/CloseCircle';
@@ -36,7 +35,6 @@ import MagicStar from 'iconsax-react-native/dist/cjs/MagicStar';
 import Message from 'iconsax-react-native/dist/cjs/Message';
 import MessageQuestion from 'iconsax-react-native/dist/cjs/MessageQuestion';
 import Messages3 from 'iconsax-react-native/dist/cjs/Messages3';
-import Minus from 'iconsax-react-native/dist/cjs/Minus';
 import Moon from 'iconsax-react-native/dist/cjs/Moon';
 import More from 'iconsax-react-native/dist/cjs/More';
 import Note1 from 'iconsax-react-native/dist/cjs/Note1';
@@ -52,7 +50,6 @@ import Sms from 'iconsax-react-native/dist/cjs/Sms';
 import Sun1 from 'iconsax-react-native/dist/cjs/Sun1';
 import TickCircle from 'iconsax-react-native/dist/cjs/TickCircle';
 import Ticket from 'iconsax-react-native/dist/cjs/Ticket';
-import Translate from 'iconsax-react-native/dist/cjs/Translate';
 import Trash from 'iconsax-react-native/dist/cjs/Trash';
 import User from 'iconsax-react-native/dist/cjs/User';
 import UserAdd from 'iconsax-react-native/dist/cjs/UserAdd';
@@ -60,7 +57,6 @@ import UserRemove from 'iconsax-react-native/dist/cjs/UserRemove';
 import UserTick from 'iconsax-react-native/dist/cjs/UserTick';
 import Wallet2 from 'iconsax-react-native/dist/cjs/Wallet2';
 import Warning2 from 'iconsax-react-native/dist/cjs/Warning2';
-import Woman from 'iconsax-react-native/dist/cjs/Woman';
 
 export const ICONS = {
   add: Add,
@@ -70,7 +66,6 @@ export const ICONS = {
   cake: Cake,
   calendar: Calendar,
   calendarAdd: CalendarAdd,
-  camera: Camera,
   card: Card,
   check: TickCircle,
   clock: Clock,
@@ -95,12 +90,10 @@ export const ICONS = {
   imageAdd: GalleryAdd,
   info: InfoCircle,
   key: Key,
-  language: Translate,
   location: Location,
   lock: Lock,
   logout: Logout,
   mail: Sms,
-  minus: Minus,
   moon: Moon,
   more: More,
   note: Note1,
@@ -124,7 +117,6 @@ export const ICONS = {
   userTick: UserTick,
   wallet: Wallet2,
   warning: Warning2,
-  woman: Woman,
 };
 
 export type IconName = keyof typeof ICONS;
@@ -137,7 +129,6 @@ export const LINEAR_ICONS: IconName[] = [
   'down',
   'filter',
   'forward',
-  'minus',
   'more',
   'offline',
   'refresh',

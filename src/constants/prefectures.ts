@@ -112,9 +112,7 @@ export const REGIONS: Region[] = [
 ];
 
 /** All prefectures in `code` order. */
-export const PREFECTURES: Prefecture[] = REGIONS.flatMap(
-  region => region.prefectures,
-);
+const PREFECTURES: Prefecture[] = REGIONS.flatMap(region => region.prefectures);
 
 export function getPrefectureName(code: number, language: 'ja' | 'en'): string {
   return PREFECTURES[code - 1][language];

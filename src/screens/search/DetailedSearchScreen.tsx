@@ -13,6 +13,7 @@ import {
   useSearchFilters,
 } from '../../store/searchFilters';
 import type {ScreenProps} from '../../utils/navigation';
+import {FAN_LEVELS} from '../../validation/profile';
 import {ClubFilter, PrefectureFilter} from './components/MultipleChoiceFilters';
 import {FilterGroup} from './components/FilterGroup';
 import {LockedSearch} from './components/LockedSearch';
@@ -21,7 +22,6 @@ import {useFilterLabels} from './filterGroups';
 
 const LAST_LOGIN_HOURS = [1, 24, 72, 168] as const;
 const GENDERS = ['female', 'male', 'other'] as const;
-const FAN_LEVELS = ['beginner', 'regular', 'devoted'] as const;
 
 export function DetailedSearchScreen({
   navigation,

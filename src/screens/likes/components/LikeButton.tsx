@@ -38,7 +38,8 @@ function LikedStatus({
       <Text
         variant={size === 'small' ? 'label' : 'body'}
         weight="bold"
-        color="like">
+        color="like"
+        className="shrink">
         {t('likes.liked')}
       </Text>
     </View>

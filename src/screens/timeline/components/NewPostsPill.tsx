@@ -43,7 +43,7 @@ export function NewPostsPill({
             </View>
           ))}
         </View>
-        <Text variant="label" color="on-accent">
+        <Text variant="label" color="on-accent" className="shrink">
           {t('timeline.newPosts')}
         </Text>
         <Icon name="up" size={16} color="on-accent" />

@@ -61,7 +61,7 @@ export function PostCard({
           onPress={onOpen}
           className="min-h-11 flex-row items-center gap-1.5 active:opacity-70">
           <Icon name="comment" size={18} color="text-muted" />
-          <Text variant="label" color="text-muted">
+          <Text variant="label" color="text-muted" className="shrink">
             {post.comment_count > 0
               ? post.comment_count
               : t('timeline.comment.invitation')}
