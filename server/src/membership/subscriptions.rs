@@ -27,6 +27,7 @@ pub async fn record_purchase(
     ledger::lock_users(&mut transaction, &user_ids).await?;
     let mut subscription = open_subscription(&mut transaction, purchase).await?;
     if subscription.owner_id.is_none() {
+        check_buyer_deleted(&mut transaction, purchase).await?;
         subscription.owner_id = assign_owner(&mut transaction, subscription.id, user_id).await?;
     }
     if subscription.owner_id != Some(user_id) {
@@ -98,6 +99,27 @@ async fn open_subscription<'id>(
         subscription.owner_id = assign_owner(connection, subscription.id, buyer_id).await?;
     }
     Ok(subscription)
+}
+
+/// A subscription without an owner can be claimed only to restore it after an account deletion.
+/// A purchase that names no account would otherwise go to whoever submits its token first.
+async fn check_buyer_deleted(
+    connection: &mut PgConnection,
+    purchase: &StoreTransaction,
+) -> ApiResult<()> {
+    sqlx::query!(
+        "SELECT id FROM users WHERE id = $1 AND status = 'deleted'",
+        purchase.user_id
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(|| {
+        ApiError::new(
+            ErrorCode::InvalidPurchase,
+            "purchase_token names no account of this server",
+        )
+    })?;
+    Ok(())
 }
 
 /// Returns the new owner, or `None` when `user_id` is unknown or deleted.

@@ -1,6 +1,9 @@
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
+use tonaseki::membership::{MembershipPlan, StoreTransaction};
+use tonaseki_dev::fake_store::{encode_token, simulation::build_purchase};
+use uuid::Uuid;
 
 use super::support::*;
 use crate::support::TestServer;
@@ -132,4 +135,40 @@ async fn restore_after_account_deletion_grants_only_the_remaining_months(pool: P
 
     run_jobs_at(&server, "2027-08-01T00:00:00+09:00").await;
     assert_eq!(sum_granted_likes(&new_user).await, 60);
+}
+
+#[sqlx::test(migrations = false)]
+async fn purchase_that_names_no_known_account_is_refused(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let user = server.create_user().await;
+    let purchase = build_purchase(user.id, MembershipPlan::M1, server.app.now());
+
+    for user_id in [None, Some(Uuid::new_v4())] {
+        let token = encode_token(&StoreTransaction {
+            user_id,
+            ..purchase.clone()
+        });
+        submit_token(&user, &token)
+            .await
+            .expect_error(422, "invalid_purchase");
+    }
+
+    assert_eq!(user.get_like_balance().await, 0);
+}
+
+#[sqlx::test(migrations = false)]
+async fn transaction_that_names_no_account_extends_the_owners_subscription(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let user = server.create_user().await;
+    purchase_plan(&user, "m1").await;
+    let upgrade = StoreTransaction {
+        user_id: None,
+        ..build_purchase(user.id, MembershipPlan::M6, server.app.now())
+    };
+
+    let membership = submit_token(&user, &encode_token(&upgrade))
+        .await
+        .expect_success();
+
+    assert_eq!(membership["plan"], "m6");
 }
