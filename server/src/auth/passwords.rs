@@ -7,12 +7,11 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
-    Notice, Session, SessionToken,
+    Notice, PasswordLimits, Session, SessionToken,
     codes::{consume_code, verify_code},
     create_session, enqueue_notice, hash_secret,
     sessions::revoke_sessions,
     sign_in::lock_user_by_email,
-    verify_secret,
 };
 use crate::{
     error::{ApiError, ApiResult, ErrorCode, FieldErrorCode},
@@ -20,15 +19,17 @@ use crate::{
     state::AppState,
 };
 
-const FAILURES_PER_ADDRESS: AttemptLimit = AttemptLimit {
-    name: "password_failures_per_address",
-    max_attempts: 10,
-    window: TimeDelta::minutes(15),
-};
-const FAILURES_PER_IP: AttemptLimit = AttemptLimit {
-    name: "password_failures_per_ip",
-    max_attempts: 200,
-    window: TimeDelta::minutes(15),
+const PASSWORD_LIMITS: PasswordLimits = PasswordLimits {
+    per_address: AttemptLimit {
+        name: "password_failures_per_address",
+        max_attempts: 10,
+        window: TimeDelta::minutes(15),
+    },
+    per_ip: AttemptLimit {
+        name: "password_failures_per_ip",
+        max_attempts: 200,
+        window: TimeDelta::minutes(15),
+    },
 };
 
 pub(super) async fn sign_in_with_password(
@@ -43,7 +44,10 @@ pub(super) async fn sign_in_with_password(
             .fetch_optional(&state.pool)
             .await?
             .flatten();
-    if !verify_password(state, email, client_ip, password, password_hash.as_deref()).await? {
+    if !PASSWORD_LIMITS
+        .verify_password(state, email, client_ip, password, password_hash.as_deref())
+        .await?
+    {
         return Err(build_error());
     }
 
@@ -77,7 +81,9 @@ pub(super) async fn change_password(
     .fetch_one(&state.pool)
     .await?;
     if let (Some(email), Some(hash)) = (&user.email, &user.password_hash)
-        && !verify_password(state, email, client_ip, current_password, Some(hash)).await?
+        && !PASSWORD_LIMITS
+            .verify_password(state, email, client_ip, current_password, Some(hash))
+            .await?
     {
         return Err(ApiError::invalid_field(
             "current_password",
@@ -113,7 +119,8 @@ pub(super) async fn reset_password(
         .await?
         .ok_or_else(|| ApiError::not_found("account"))?;
     replace_password(&mut transaction, user_id, &password_hash, None).await?;
-    FAILURES_PER_ADDRESS
+    PASSWORD_LIMITS
+        .per_address
         .reset_attempts(&mut transaction, &code.email_hash)
         .await?;
     let session = create_session(&mut transaction, user_id, state.now()).await?;
@@ -136,37 +143,4 @@ async fn replace_password(
     .await?;
     revoke_sessions(connection, user_id, kept_session_id).await?;
     enqueue_notice(connection, user_id, Notice::PasswordChanged).await
-}
-
-/// Compares the password within the per-address and per-IP failure limits.
-async fn verify_password(
-    state: &AppState,
-    email: &str,
-    client_ip: IpAddr,
-    password: String,
-    password_hash: Option<&str>,
-) -> ApiResult<bool> {
-    let email_hash = state.keys.hash_identifier(email);
-    let ip_hash = state.keys.hash_identifier(&client_ip.to_string());
-
-    let mut transaction = state.pool.begin().await?;
-    FAILURES_PER_ADDRESS
-        .record_attempt(&mut transaction, &email_hash, state.now())
-        .await?;
-    FAILURES_PER_IP
-        .record_attempt(&mut transaction, &ip_hash, state.now())
-        .await?;
-    transaction.commit().await?;
-
-    let is_correct = verify_secret(password, password_hash).await?;
-    if is_correct {
-        let mut connection = state.pool.acquire().await?;
-        FAILURES_PER_ADDRESS
-            .reset_attempts(&mut connection, &email_hash)
-            .await?;
-        FAILURES_PER_IP
-            .refund_attempt(&mut connection, &ip_hash)
-            .await?;
-    }
-    Ok(is_correct)
 }

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use super::{Language, sessions::revoke_sessions};
 use crate::{
-    error::ApiResult,
+    error::{ApiError, ApiResult, ErrorCode},
     infrastructure::{
         events::{Event, publish_event},
         keys::Keys,
@@ -47,6 +47,26 @@ pub async fn create_user(
     .execute(connection)
     .await?;
     Ok(user_id)
+}
+
+/// Locks the row of the user who makes a write, and fails if a suspension or a deletion has
+/// committed since authentication. For a write between two users, call `lock_users` first.
+pub async fn lock_active_user(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {
+    let status = sqlx::query_scalar!(
+        r#"SELECT status AS "status: UserStatus" FROM users WHERE id = $1 FOR NO KEY UPDATE"#,
+        user_id,
+    );
+    match status.fetch_one(connection).await? {
+        UserStatus::Active => Ok(()),
+        UserStatus::Suspended => Err(ApiError::new(
+            ErrorCode::AccountSuspended,
+            "account is suspended",
+        )),
+        UserStatus::Deleted => Err(ApiError::new(
+            ErrorCode::Unauthenticated,
+            "account was deleted",
+        )),
+    }
 }
 
 /// Returns false when the user is not active. The user's sockets close on commit.

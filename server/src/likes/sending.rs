@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use super::get_relationship;
 use crate::{
+    auth,
     error::{ApiError, ApiResult, ErrorCode, FieldErrorCode},
     infrastructure::events::{Event, Resource, publish_event},
     ledger::{self, LedgerReason, Spend},
@@ -40,8 +41,7 @@ pub async fn send_like(
     let mut transaction = pool.begin().await?;
     // With both rows locked, the later of two simultaneous mutual likes sees the earlier one.
     ledger::lock_users(&mut transaction, &[sender_id, recipient_id]).await?;
-    // The sender can have been suspended or deleted since authentication.
-    get_visible_user(&mut transaction, sender_id, sender_id, now).await?;
+    auth::lock_active_user(&mut transaction, sender_id).await?;
     get_visible_user(&mut transaction, sender_id, recipient_id, now).await?;
     let relationship = get_relationship(&mut transaction, sender_id, recipient_id).await?;
     if relationship.has_liked {

@@ -6,12 +6,16 @@ use uuid::Uuid;
 
 use super::{ProcessedPhoto, build_photo_key, build_thumbnail_key};
 use crate::{
+    auth,
     error::{ApiError, ApiResult, FieldErrorCode},
     infrastructure::jobs::{Job, enqueue_job},
     state::AppState,
 };
 
 const UNATTACHED_LIFETIME: TimeDelta = TimeDelta::hours(24);
+/// An upload that races its owner's deletion can write its objects after a purge. The row stays
+/// this long after its creation, so that a later purge removes them.
+const MAX_UPLOAD_DURATION: TimeDelta = TimeDelta::minutes(5);
 const PURGE_BATCH_SIZE: i64 = 500;
 
 pub async fn store_photo(
@@ -20,15 +24,19 @@ pub async fn store_photo(
     photo: ProcessedPhoto,
 ) -> ApiResult<Uuid> {
     let photo_id = Uuid::new_v4();
-    let insert_row = sqlx::query!(
+    let mut transaction = state.pool.begin().await?;
+    auth::lock_active_user(&mut transaction, owner_id).await?;
+    sqlx::query!(
         "INSERT INTO photos (id, owner_id, width, height, created_at) VALUES ($1, $2, $3, $4, $5)",
         photo_id,
         owner_id,
         photo.width.cast_signed(),
         photo.height.cast_signed(),
         state.now(),
-    );
-    insert_row.execute(&state.pool).await?;
+    )
+    .execute(&mut *transaction)
+    .await?;
+    transaction.commit().await?;
 
     let storage = &state.services.photo_storage;
     let (photo_key, thumbnail_key) = (build_photo_key(photo_id), build_thumbnail_key(photo_id));
@@ -105,14 +113,15 @@ pub async fn delete_user_data(connection: &mut PgConnection, user_id: Uuid) -> A
 
 /// Removes the objects, then the rows, of deleted photos and of uploads that were never attached.
 pub async fn purge_photos(state: &AppState) -> ApiResult<()> {
+    let now = state.now();
     sqlx::query!(
         "UPDATE photos SET state = 'deleted' WHERE state = 'unattached' AND created_at <= $1",
-        state.now() - UNATTACHED_LIFETIME,
+        now - UNATTACHED_LIFETIME,
     )
     .execute(&state.pool)
     .await?;
     let photo_ids = sqlx::query_scalar!(
-        "SELECT id FROM photos WHERE state = 'deleted' LIMIT $1",
+        "SELECT id FROM photos WHERE state = 'deleted' ORDER BY created_at LIMIT $1",
         PURGE_BATCH_SIZE
     )
     .fetch_all(&state.pool)
@@ -126,9 +135,13 @@ pub async fn purge_photos(state: &AppState) -> ApiResult<()> {
                 .await
                 .map_err(map_storage_error)?;
         }
-        sqlx::query!("DELETE FROM photos WHERE id = $1", photo_id)
-            .execute(&state.pool)
-            .await?;
+        sqlx::query!(
+            "DELETE FROM photos WHERE id = $1 AND created_at <= $2",
+            photo_id,
+            now - MAX_UPLOAD_DURATION
+        )
+        .execute(&state.pool)
+        .await?;
     }
     Ok(())
 }

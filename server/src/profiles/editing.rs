@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use super::{FanLevel, Gender};
 use crate::{
+    auth,
     error::{ApiError, ApiResult, FieldErrorCode},
     infrastructure::{
         clock::to_jst_date,
@@ -112,14 +113,7 @@ pub async fn save_profile(state: &AppState, user_id: Uuid, fields: ProfileFields
     let fields = fields.validate(now)?;
 
     let mut transaction = state.pool.begin().await?;
-    // The lock orders this save against another save, a suspension and a deletion.
-    sqlx::query!(
-        "SELECT id FROM users WHERE id = $1 AND status = 'active' FOR NO KEY UPDATE",
-        user_id
-    )
-    .fetch_optional(&mut *transaction)
-    .await?
-    .ok_or_else(|| ApiError::not_found("user"))?;
+    auth::lock_active_user(&mut transaction, user_id).await?;
     let previous = sqlx::query!(
         r#"SELECT gender AS "gender: Gender", gender_changed_at, photo_ids FROM profiles WHERE user_id = $1"#,
         user_id,
