@@ -11,14 +11,17 @@ pub mod test_users;
 
 use std::{path::PathBuf, sync::Arc};
 
-use axum::Router;
+use axum::{
+    Router,
+    http::{HeaderValue, Uri},
+};
 use sqlx::PgPool;
 use tonaseki::{
     config::Settings,
     infrastructure::database::migrate_database,
     state::{AppState, Services},
 };
-use tower_http::cors::CorsLayer;
+use tower_http::cors::{AllowOrigin, CorsLayer};
 
 use crate::{
     adjustable_clock::AdjustableClock, captured_mail::CapturedMail,
@@ -32,7 +35,6 @@ pub struct DevState {
     pub clock: Arc<AdjustableClock>,
     pub mail: Arc<CapturedMail>,
     pub push: Arc<RecordedPush>,
-    pub store: Arc<FakeStore>,
 }
 
 impl DevState {
@@ -46,13 +48,13 @@ impl DevState {
         let clock = Arc::new(AdjustableClock::load(&pool).await?);
         let mail = Arc::new(CapturedMail::default());
         let push = Arc::new(RecordedPush::default());
-        let store = Arc::new(FakeStore::default());
+
         let services = Services {
             clock: clock.clone(),
             mailer: mail.clone(),
             photo_storage: Arc::new(DirectoryStorage::create(photo_directory)?),
             push_service: Some(push.clone()),
-            purchase_verifier: store.clone(),
+            purchase_verifier: Arc::new(FakeStore),
         };
         let settings = Settings {
             secret_key: "development-only-secret-key-0123456789".to_owned(),
@@ -66,7 +68,6 @@ impl DevState {
             clock,
             mail,
             push,
-            store,
         })
     }
 
@@ -74,17 +75,16 @@ impl DevState {
     pub fn build_router(&self) -> Router {
         let cors = CorsLayer::very_permissive()
             .allow_credentials(false)
-            .allow_origin(tower_http::cors::AllowOrigin::predicate(|origin, _| {
-                let uri = origin
-                    .to_str()
-                    .ok()
-                    .and_then(|origin| origin.parse::<axum::http::Uri>().ok());
-                uri.is_some_and(|uri| {
-                    matches!(uri.host(), Some("localhost" | "127.0.0.1" | "[::1]"))
-                })
+            .allow_origin(AllowOrigin::predicate(|origin, _| {
+                is_loopback_origin(origin)
             }));
         tonaseki::http::build_router(self.app.clone())
             .merge(routes::build_router(self))
             .layer(cors)
     }
+}
+
+fn is_loopback_origin(origin: &HeaderValue) -> bool {
+    Uri::try_from(origin.as_bytes())
+        .is_ok_and(|uri| matches!(uri.host(), Some("localhost" | "127.0.0.1" | "[::1]")))
 }

@@ -6,6 +6,7 @@ mod adapters;
 mod auth;
 mod blocks;
 mod chat;
+mod dev_clock;
 mod discovery;
 mod faults;
 mod fixtures;

@@ -9,8 +9,7 @@ use tonaseki::membership::{
 
 const TOKEN_PREFIX: &str = "dev.";
 
-#[derive(Default)]
-pub struct FakeStore {}
+pub struct FakeStore;
 
 /// Encodes a transaction or a notification in the form that `FakeStore` accepts.
 pub fn encode_token(payload: &impl Serialize) -> String {
