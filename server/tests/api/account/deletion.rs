@@ -57,8 +57,7 @@ async fn delete_and_run_jobs(server: &TestServer, user: &TestUser) {
 async fn deletion_leaves_no_address_nickname_content_or_photo(pool: PgPool) {
     let server = start_server_with_fixtures(&pool).await;
     let (user, _) = create_user_with_history(&server).await;
-    let count_objects = || server.photo_directory.path().read_dir().unwrap().count();
-    assert_eq!(count_objects(), 4);
+    assert_eq!(server.count_stored_objects(), 4);
     assert_eq!(
         list_tables_containing(&pool, NICKNAME).await,
         ["public.profiles"]
@@ -69,7 +68,7 @@ async fn deletion_leaves_no_address_nickname_content_or_photo(pool: PgPool) {
     for text in [NICKNAME, CONTENT_MARKER, "device-token-of-user"] {
         assert_eq!(list_tables_containing(&pool, text).await, [""; 0], "{text}");
     }
-    assert_eq!(count_objects(), 0);
+    assert_eq!(server.count_stored_objects(), 0);
     assert_eq!(server.mail.list_mail(Some(&user.email)).len(), 1);
 }
 
@@ -92,7 +91,7 @@ async fn only_the_snapshot_outlives_a_moderated_user(pool: PgPool) {
             "{text}"
         );
     }
-    assert_eq!(server.photo_directory.path().read_dir().unwrap().count(), 0);
+    assert_eq!(server.count_stored_objects(), 0);
 }
 
 #[sqlx::test(migrations = false)]

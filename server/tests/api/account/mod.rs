@@ -4,15 +4,17 @@ mod export;
 use serde_json::json;
 
 use crate::{
-    blocks::block_user,
+    blocks::support::block_user,
     chat::support::{open_conversation, post_message},
     fixtures::support::create_plan,
-    likes::make_friends,
+    likes::support::make_friends,
     membership::support::purchase_plan,
     notifications::support::register_device,
+    profiles::support::add_profile_photo,
     recruitments::support::{add_companion, create_recruitment},
-    reports::support::{add_profile_photo, create_comment, create_post, create_report},
+    reports::support::create_report,
     support::{TestServer, TestUser},
+    timeline::support::{create_comment, create_post},
 };
 
 const NICKNAME: &str = "消えるニックネーム";

@@ -1,11 +1,11 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{block_user, unblock_user};
+use super::support::{block_user, unblock_user};
 use crate::{
     chat::support::{create_chat, post_message, request_message},
     fixtures::support::start_server_with_fixtures,
-    likes::{make_friends, send_like},
+    likes::support::{make_friends, send_like},
     notifications::support::register_device,
     recruitments::support::{add_companion, create_recruitment, get_state},
     support::{TestServer, socket::TestSocket, wait_until},

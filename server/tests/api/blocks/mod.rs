@@ -1,33 +1,13 @@
 mod effects;
+pub mod support;
 mod visibility;
 
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use crate::support::{TestServer, TestUser};
-
-pub async fn block_user(blocker: &TestUser, blocked: &TestUser) {
-    blocker
-        .post("/blocks", json!({"user_id": blocked.id}))
-        .await
-        .expect_success();
-}
-
-pub async fn unblock_user(blocker: &TestUser, blocked: &TestUser) {
-    blocker
-        .delete(&format!("/blocks/{}", blocked.id))
-        .await
-        .expect_success();
-}
-
-async fn list_blocked_ids(user: &TestUser) -> Vec<Value> {
-    user.list_items("/blocks")
-        .await
-        .into_iter()
-        .map(|mut item| item["user_id"].take())
-        .collect()
-}
+use self::support::{block_user, unblock_user};
+use crate::support::TestServer;
 
 #[sqlx::test(migrations = false)]
 async fn block_is_idempotent_and_listed_only_for_the_blocker(pool: PgPool) {
@@ -37,8 +17,8 @@ async fn block_is_idempotent_and_listed_only_for_the_blocker(pool: PgPool) {
     block_user(&blocker, &blocked).await;
     block_user(&blocker, &blocked).await;
 
-    assert_eq!(list_blocked_ids(&blocker).await, [json!(blocked.id)]);
-    assert!(list_blocked_ids(&blocked).await.is_empty());
+    assert_eq!(blocker.list_user_ids("/blocks").await, [blocked.id]);
+    assert!(blocked.list_user_ids("/blocks").await.is_empty());
 }
 
 #[sqlx::test(migrations = false)]
@@ -76,8 +56,8 @@ async fn block_list_pages_newest_first(pool: PgPool) {
     for _ in 0..22 {
         let blocked = server.create_user().await;
         block_user(&blocker, &blocked).await;
-        expected_ids.insert(0, json!(blocked.id));
+        expected_ids.insert(0, blocked.id);
     }
 
-    assert_eq!(list_blocked_ids(&blocker).await, expected_ids);
+    assert_eq!(blocker.list_user_ids("/blocks").await, expected_ids);
 }

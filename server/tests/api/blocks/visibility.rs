@@ -3,15 +3,15 @@
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::block_user;
+use super::support::block_user;
 use crate::{
     chat::support::{open_conversation, post_message, request_conversation, request_message},
     fixtures::support::{FIXTURE_ID, create_plan, start_server_with_fixtures},
-    likes::send_like,
+    likes::support::send_like,
     membership::support::purchase_plan,
     recruitments::support::{apply_to, create_recruitment, post_application},
-    reports::support::{create_comment, create_post},
     support::{TestServer, TestUser},
+    timeline::support::{create_comment, create_post},
 };
 
 /// A paid member who has used every feature.

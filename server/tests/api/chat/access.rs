@@ -4,7 +4,10 @@ use sqlx::PgPool;
 use tonaseki::chat::set_message_hidden;
 
 use super::support::*;
-use crate::support::{TestServer, TestUser, socket::TestSocket};
+use crate::{
+    blocks::support::block_user,
+    support::{TestServer, TestUser, socket::TestSocket},
+};
 
 async fn expect_no_access(user: &TestUser, conversation_id: &str) {
     let path = format!("/conversations/{conversation_id}");

@@ -3,7 +3,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use super::support::*;
-use crate::{likes::make_friends, support::TestServer};
+use crate::{likes::support::make_friends, support::TestServer};
 
 #[sqlx::test(migrations = false)]
 async fn acceptance_check_02_free_member_with_2_likes_cannot_message(pool: PgPool) {

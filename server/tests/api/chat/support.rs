@@ -108,10 +108,3 @@ pub async fn suspend_user(server: &TestServer, user: &TestUser) {
         .await
         .unwrap();
 }
-
-pub async fn block_user(blocker: &TestUser, blocked: &TestUser) {
-    blocker
-        .post("/blocks", json!({"user_id": blocked.id}))
-        .await
-        .expect_success();
-}

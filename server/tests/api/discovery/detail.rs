@@ -2,9 +2,9 @@ use serde_json::{Value, json};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::insert_block;
 use crate::{
-    likes::{make_friends, send_like},
+    blocks::support::insert_block,
+    likes::support::{make_friends, send_like},
     support::{TestServer, TestUser},
 };
 

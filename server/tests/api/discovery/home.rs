@@ -3,26 +3,19 @@ use serde_json::json;
 use sqlx::PgPool;
 use tonaseki::auth;
 
-use super::{insert_block, list_user_ids};
-use crate::support::TestServer;
+use crate::{blocks::support::insert_block, support::TestServer};
 
 #[sqlx::test(migrations = false)]
 async fn home_lists_other_users_by_recent_activity(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let (first, second) = (server.create_user().await, server.create_user().await);
     let viewer = server.create_user().await;
-    assert_eq!(
-        list_user_ids(&viewer, "/users").await,
-        [second.id, first.id]
-    );
+    assert_eq!(viewer.list_user_ids("/users").await, [second.id, first.id]);
 
     server.clock.advance_time(TimeDelta::minutes(10));
     first.get("/me").await.expect_success();
 
-    assert_eq!(
-        list_user_ids(&viewer, "/users").await,
-        [first.id, second.id]
-    );
+    assert_eq!(viewer.list_user_ids("/users").await, [first.id, second.id]);
 }
 
 #[sqlx::test(migrations = false)]
@@ -37,11 +30,8 @@ async fn home_pages_through_equal_login_times(pool: PgPool) {
     expected_ids.sort();
     expected_ids.reverse();
 
-    assert_eq!(list_user_ids(&viewer, "/users").await, expected_ids);
-    assert_eq!(
-        list_user_ids(&viewer, "/users?club_id=2").await,
-        expected_ids
-    );
+    assert_eq!(viewer.list_user_ids("/users").await, expected_ids);
+    assert_eq!(viewer.list_user_ids("/users?club_id=2").await, expected_ids);
 }
 
 #[sqlx::test(migrations = false)]
@@ -67,7 +57,7 @@ async fn quick_filters_apply_alone_and_combined(pool: PgPool) {
         ),
     ] {
         assert_eq!(
-            list_user_ids(&viewer, &format!("/users?{query}")).await,
+            viewer.list_user_ids(&format!("/users?{query}")).await,
             expected_ids,
             "{query}"
         );
@@ -103,7 +93,7 @@ async fn free_list_ignores_search_parameters(pool: PgPool) {
 
     let path = "/users?club_ids=5&prefecture_codes=1&last_login_within_hours=1";
 
-    assert_eq!(list_user_ids(&viewer, path).await, [other.id]);
+    assert_eq!(viewer.list_user_ids(path).await, [other.id]);
 }
 
 #[sqlx::test(migrations = false)]
@@ -117,7 +107,7 @@ async fn home_omits_blocked_and_suspended_users(pool: PgPool) {
         .await
         .unwrap();
 
-    assert_eq!(list_user_ids(&viewer, "/users").await, [visible.id]);
+    assert_eq!(viewer.list_user_ids("/users").await, [visible.id]);
 }
 
 #[sqlx::test(migrations = false)]
@@ -132,7 +122,9 @@ async fn player_fans_match_across_width_case_and_whitespace(pool: PgPool) {
         .await;
 
     assert_eq!(
-        list_user_ids(&viewer, "/users?favourite_player=t.山田太郎").await,
+        viewer
+            .list_user_ids("/users?favourite_player=t.山田太郎")
+            .await,
         [fan.id]
     );
 }

@@ -2,8 +2,8 @@ use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::{insert_block, list_user_ids};
 use crate::{
+    blocks::support::insert_block,
     membership::support::purchase_plan,
     support::{TestServer, TestUser},
 };
@@ -29,7 +29,7 @@ async fn acceptance_check_07_detailed_search_lock(pool: PgPool) {
         .get(path)
         .await
         .expect_error(402, "membership_required");
-    assert_eq!(list_user_ids(&member, path).await, [recent_fan.id]);
+    assert_eq!(member.list_user_ids(path).await, [recent_fan.id]);
 }
 
 #[sqlx::test(migrations = false)]
@@ -52,7 +52,7 @@ async fn search_requires_every_filter_to_match(pool: PgPool) {
 
     let path = "/users/search?prefecture_codes=13,14&club_ids=3,5&gender=male&fan_level=devoted";
 
-    assert_eq!(list_user_ids(&member, path).await, [expected_user.id]);
+    assert_eq!(member.list_user_ids(path).await, [expected_user.id]);
 }
 
 #[sqlx::test(migrations = false)]
@@ -63,7 +63,9 @@ async fn search_with_empty_filters_lists_every_visible_user(pool: PgPool) {
     insert_block(&pool, &server.create_user().await, &member).await;
 
     assert_eq!(
-        list_user_ids(&member, "/users/search?club_ids=&prefecture_codes=").await,
+        member
+            .list_user_ids("/users/search?club_ids=&prefecture_codes=")
+            .await,
         [visible.id]
     );
 }

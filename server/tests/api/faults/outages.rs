@@ -6,7 +6,7 @@ use tonaseki_dev::test_users::TEST_PASSWORD;
 
 use crate::{
     chat::support::{open_conversation, post_message},
-    profiles::save_profile,
+    profiles::support::save_profile,
     support::{
         ApiClient, TestUser, build_sample_jpeg,
         deployment::{Deployment, Instance},

@@ -1,26 +1,17 @@
+pub mod support;
+
 use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 use tonaseki::likes;
 use uuid::Uuid;
 
+use self::support::{make_friends, send_like};
 use crate::{
+    blocks::support::insert_block,
     chat::support::{open_conversation, post_message},
-    discovery::{insert_block, list_user_ids},
-    support::{ApiResponse, TestServer, TestUser, socket::TestSocket},
+    support::{TestServer, TestUser, socket::TestSocket},
 };
-
-pub async fn send_like(sender: &TestUser, recipient: &TestUser) -> ApiResponse {
-    sender
-        .post("/likes", json!({"user_id": recipient.id}))
-        .await
-}
-
-/// Spends 1 like of each user.
-pub async fn make_friends(first: &TestUser, second: &TestUser) {
-    send_like(first, second).await.expect_success();
-    send_like(second, first).await.expect_success();
-}
 
 async fn create_pair(server: &TestServer) -> (TestUser, TestUser) {
     let options = json!({"like_balance": 3});
@@ -48,9 +39,9 @@ async fn like_costs_one_and_appears_in_both_lists(pool: PgPool) {
         sender.list_items("/me/ledger").await[0]["reason"],
         "like_sent"
     );
-    assert_eq!(list_user_ids(&sender, "/likes/sent").await, [recipient.id]);
+    assert_eq!(sender.list_user_ids("/likes/sent").await, [recipient.id]);
     assert_eq!(
-        list_user_ids(&recipient, "/likes/received").await,
+        recipient.list_user_ids("/likes/received").await,
         [sender.id]
     );
     assert_eq!(get_pending_like_count(&recipient).await, 1);
@@ -66,8 +57,8 @@ async fn liking_back_creates_a_friendship(pool: PgPool) {
 
     assert_eq!(result, json!({"is_friend": true, "like_balance": 2}));
     assert_eq!(first.list_items("/likes/sent").await[0]["is_friend"], true);
-    assert_eq!(list_user_ids(&first, "/friends/new").await, [second.id]);
-    assert_eq!(list_user_ids(&second, "/friends/new").await, [first.id]);
+    assert_eq!(first.list_user_ids("/friends/new").await, [second.id]);
+    assert_eq!(second.list_user_ids("/friends/new").await, [first.id]);
     assert_eq!(get_pending_like_count(&second).await, 0);
 }
 
@@ -153,7 +144,7 @@ async fn simultaneous_mutual_likes_create_one_friendship(pool: PgPool) {
             forward.expect_success()["is_friend"],
             backward.expect_success()["is_friend"]
         );
-        assert_eq!(list_user_ids(&first, "/friends/new").await, [second.id]);
+        assert_eq!(first.list_user_ids("/friends/new").await, [second.id]);
     }
 }
 
@@ -169,7 +160,7 @@ async fn received_likes_page_newest_first(pool: PgPool) {
     }
 
     assert_eq!(
-        list_user_ids(&recipient, "/likes/received").await,
+        recipient.list_user_ids("/likes/received").await,
         expected_ids
     );
 }
@@ -235,7 +226,7 @@ async fn friend_is_new_until_the_first_message(pool: PgPool) {
     let (first, second) = create_pair(&server).await;
     make_friends(&first, &second).await;
     let conversation_id = open_conversation(&first, &second).await;
-    assert_eq!(list_user_ids(&second, "/friends/new").await, [first.id]);
+    assert_eq!(second.list_user_ids("/friends/new").await, [first.id]);
 
     post_message(&first, &conversation_id, "はじめまして").await;
 

@@ -4,7 +4,7 @@ use sqlx::PgPool;
 use super::support::set_switch;
 use crate::{
     chat::support::{create_chat, post_message},
-    likes::send_like,
+    likes::support::send_like,
     support::{TestServer, socket::TestSocket},
 };
 

@@ -4,7 +4,8 @@ use tonaseki::notifications::{Notification, NotificationType, PushJob, notify_us
 
 use super::support::{register_device, set_switch, wait_for_pushes};
 use crate::{
-    chat::support::{TestChat, block_user, create_chat, create_second_session, post_message},
+    blocks::support::block_user,
+    chat::support::{TestChat, create_chat, create_second_session, post_message},
     support::TestServer,
 };
 

@@ -8,10 +8,11 @@ use image::{
 use reqwest::Method;
 use serde_json::{Value, json};
 use sqlx::PgPool;
+use tonaseki::photos;
 
 use crate::{
-    profiles::save_profile,
-    support::{TestServer, encode_black_jpeg, wait_until},
+    profiles::support::save_profile,
+    support::{TestServer, encode_black_jpeg, get_id, wait_until},
 };
 
 /// A big-endian TIFF block: Orientation 6 (rotate 90° clockwise) and a GPS directory with GPSLatitudeRef.
@@ -53,10 +54,6 @@ async fn download_photo(server: &TestServer, url: &Value) -> Vec<u8> {
         .await
         .unwrap()
         .to_vec()
-}
-
-fn count_stored_objects(server: &TestServer) -> usize {
-    server.photo_directory.path().read_dir().unwrap().count()
 }
 
 #[sqlx::test(migrations = false)]
@@ -121,7 +118,7 @@ async fn bytes_that_are_not_jpeg_are_rejected_and_store_nothing(pool: PgPool) {
         .await;
 
     response.expect_error(422, "invalid_photo");
-    assert_eq!(count_stored_objects(&server), 0);
+    assert_eq!(server.count_stored_objects(), 0);
 }
 
 #[sqlx::test(migrations = false)]
@@ -167,7 +164,7 @@ async fn removing_a_profile_photo_deletes_its_objects(pool: PgPool) {
         .await
         .expect_error(404, "not_found");
     wait_until("the objects to be deleted", async || {
-        (count_stored_objects(&server) == 0).then_some(())
+        (server.count_stored_objects() == 0).then_some(())
     })
     .await;
 }
@@ -187,8 +184,23 @@ async fn scheduled_job_purges_only_unattached_uploads(pool: PgPool) {
 
     server.run_scheduled_jobs().await;
 
-    assert_eq!(count_stored_objects(&server), 2);
+    assert_eq!(server.count_stored_objects(), 2);
     user.get(attached["url"].as_str().unwrap())
         .await
         .expect_success();
+}
+
+#[sqlx::test(migrations = false)]
+async fn object_written_after_its_owners_deletion_is_purged(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let user = server.create_user().await;
+    let key = photos::build_photo_key(get_id(&user.upload_sample_photo().await));
+    user.delete("/me").await.expect_success();
+    server.run_scheduled_jobs().await;
+
+    let storage = &server.app.services.photo_storage;
+    storage.put_object(&key, "late write".into()).await.unwrap();
+    server.run_scheduled_jobs().await;
+
+    assert_eq!(server.count_stored_objects(), 0);
 }

@@ -1,23 +1,13 @@
+pub mod support;
+
 use chrono::TimeDelta;
-use serde_json::{Value, json};
+use serde_json::json;
 use sqlx::PgPool;
 
-use crate::support::{ApiClient, ApiResponse, TestServer, parse_time};
+use self::support::save_profile;
+use crate::support::{TestServer, parse_time};
 
 const FAMILY_EMOJI: &str = "👨‍👩‍👧‍👦";
-
-/// Saves a valid profile with `overrides` applied.
-pub async fn save_profile(client: &ApiClient, overrides: Value) -> ApiResponse {
-    let mut profile = json!({
-        "nickname": "みお", "gender": "female", "prefecture_code": 28, "birth_year": 2000, "club_id": 2,
-        "favourite_player": "背番号5", "fan_level": "beginner", "bio": "", "photo_ids": [],
-    });
-    profile
-        .as_object_mut()
-        .unwrap()
-        .extend(overrides.as_object().unwrap().clone());
-    client.put("/me/profile", profile).await
-}
 
 #[sqlx::test(migrations = false)]
 async fn nickname_of_20_family_emoji_is_accepted(pool: PgPool) {

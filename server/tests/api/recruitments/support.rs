@@ -4,7 +4,7 @@ use serde_json::{Value, json};
 
 use crate::{
     fixtures::support::build_game_request,
-    support::{ApiResponse, TestUser},
+    support::{ApiResponse, TestUser, merge_fields},
 };
 
 /// Posts a recruitment for two companions unless `fields` say otherwise. Returns its path.
@@ -14,12 +14,7 @@ pub async fn create_recruitment(owner: &TestUser, fields: Value) -> String {
 }
 
 pub async fn post_recruitment(owner: &TestUser, fields: Value) -> ApiResponse {
-    let mut request = build_game_request(fields);
-    request
-        .as_object_mut()
-        .unwrap()
-        .entry("capacity")
-        .or_insert(json!(2));
+    let request = merge_fields(build_game_request(json!({"capacity": 2})), fields);
     owner.post("/recruitments", request).await
 }
 

@@ -6,7 +6,7 @@ use tonaseki_dev::{seed::DEMO_EMAIL, test_users::TEST_PASSWORD};
 
 use crate::{
     chat::support::open_conversation,
-    profiles::save_profile,
+    profiles::support::save_profile,
     support::{
         TestUser,
         deployment::{Deployment, Instance, build_release_command},

@@ -3,7 +3,7 @@ use serde_json::json;
 use sqlx::PgPool;
 
 use crate::{
-    blocks::{block_user, unblock_user},
+    blocks::support::{block_user, unblock_user},
     chat::support::{TestChat, create_chat, post_message},
     staff::console::Console,
     support::{ApiResponse, TestServer, TestUser},

@@ -2,11 +2,13 @@ use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::support::{add_profile_photo, create_post, create_report, get_id, update_profile};
+use super::support::create_report;
 use crate::{
     chat::support::{create_chat, post_message},
+    profiles::support::{add_profile_photo, save_profile},
     staff::console::Console,
-    support::TestServer,
+    support::{TestServer, get_id},
+    timeline::support::create_post,
 };
 
 #[sqlx::test(migrations = false)]
@@ -17,7 +19,9 @@ async fn edited_bio_still_shows_as_reported(pool: PgPool) {
         .await;
     create_report(&server.create_user().await, "user", author.id).await;
 
-    update_profile(&author, json!({"bio": "野球が好きです"})).await;
+    save_profile(&author, json!({"bio": "野球が好きです"}))
+        .await
+        .expect_success();
 
     let queue = Console::sign_in(&server).await.get_queue().await;
     assert!(queue.contains("チケット売ります"));

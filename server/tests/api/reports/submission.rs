@@ -3,13 +3,14 @@ use serde_json::json;
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::support::{create_post, create_report, get_id, post_report};
+use super::support::{create_report, post_report};
 use crate::{
-    blocks::block_user,
+    blocks::support::block_user,
     chat::support::{create_chat, post_message},
     fixtures::support::start_server_with_fixtures,
     recruitments::support::post_recruitment,
-    support::TestServer,
+    support::{TestServer, get_id},
+    timeline::support::create_post,
 };
 
 #[sqlx::test(migrations = false)]

@@ -12,11 +12,9 @@ use crate::{
 };
 
 async fn list_attendee_ids(viewer: &TestUser, game_path: &str) -> Vec<Uuid> {
-    let attendees = viewer.list_items(&format!("{game_path}/attendees")).await;
-    attendees
-        .iter()
-        .map(|item| item["user_id"].as_str().unwrap().parse().unwrap())
-        .collect()
+    viewer
+        .list_user_ids(&format!("{game_path}/attendees"))
+        .await
 }
 
 async fn get_fixture_attendees(viewer: &TestUser) -> Value {

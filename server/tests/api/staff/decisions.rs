@@ -5,11 +5,11 @@ use super::console::{Console, list_card_ids};
 use crate::{
     chat::support::{create_chat, post_message},
     fixtures::support::start_server_with_fixtures,
+    profiles::support::{add_profile_photo, save_profile},
     recruitments::support::post_recruitment,
-    reports::support::{
-        add_profile_photo, create_comment, create_post, create_report, get_id, update_profile,
-    },
-    support::TestServer,
+    reports::support::create_report,
+    support::{TestServer, get_id},
+    timeline::support::{create_comment, create_post},
 };
 
 #[sqlx::test(migrations = false)]
@@ -19,7 +19,9 @@ async fn hide_removes_each_kind_of_content_and_undo_restores_it(pool: PgPool) {
     let chat = create_chat(&server).await;
     let (author, reporter) = (&chat.opener, &chat.recipient);
     let parent_id = create_post(reporter, "今日は現地です").await;
-    update_profile(author, json!({"bio": TEXT})).await;
+    save_profile(author, json!({"bio": TEXT}))
+        .await
+        .expect_success();
     let cases = [
         ("post", create_post(author, TEXT).await, "/posts".to_owned()),
         (
@@ -80,7 +82,9 @@ async fn undo_of_a_profile_hide_restores_the_photo_and_keeps_a_newer_bio(pool: P
         )
         .await;
     assert_eq!(server.client.get(photo_url).await.status, 404);
-    update_profile(&author, json!({"bio": "新しい自己紹介"})).await;
+    save_profile(&author, json!({"bio": "新しい自己紹介"}))
+        .await
+        .expect_success();
 
     console.undo(1).await;
 

@@ -7,8 +7,9 @@ use tonaseki::reports::{
 use super::console::{Console, find_attribute_values, list_card_ids};
 use crate::{
     chat::support::{create_chat, post_message},
-    reports::support::{create_post, create_report, get_id, post_report},
-    support::TestServer,
+    reports::support::{create_report, post_report},
+    support::{TestServer, get_id},
+    timeline::support::create_post,
 };
 
 #[sqlx::test(migrations = false)]

@@ -4,8 +4,9 @@ use sqlx::PgPool;
 use super::console::Console;
 use crate::{
     chat::support::{create_chat, list_message_bodies, post_message, request_message},
-    reports::support::{create_post, create_report},
+    reports::support::create_report,
     support::{TestServer, TestUser, socket::TestSocket, wait_until},
+    timeline::support::create_post,
 };
 
 async fn get_status(user: &TestUser) -> Value {

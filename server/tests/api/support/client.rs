@@ -1,5 +1,8 @@
 use reqwest::{Method, RequestBuilder};
 use serde_json::Value;
+use uuid::Uuid;
+
+use super::get_id;
 
 #[derive(Clone)]
 pub struct ApiClient {
@@ -92,6 +95,18 @@ impl ApiClient {
                 .await
                 .expect_success();
         }
+    }
+
+    pub async fn list_ids(&self, path: &str) -> Vec<Uuid> {
+        self.list_items(path).await.iter().map(get_id).collect()
+    }
+
+    pub async fn list_user_ids(&self, path: &str) -> Vec<Uuid> {
+        let items = self.list_items(path).await;
+        items
+            .iter()
+            .map(|item| item["user_id"].as_str().unwrap().parse().unwrap())
+            .collect()
     }
 
     pub async fn get_like_balance(&self) -> i64 {

@@ -10,6 +10,8 @@ mod tcp_proxy;
 use std::time::Duration;
 
 use chrono::{DateTime, Utc};
+use serde_json::Value;
+use uuid::Uuid;
 
 pub use client::{ApiClient, ApiResponse};
 pub use server::{TestServer, TestUser};
@@ -32,6 +34,18 @@ pub async fn wait_until<T>(description: &str, find_value: impl AsyncFn() -> Opti
         .unwrap_or_else(|_| panic!("timed out waiting for {description}"))
 }
 
+pub fn get_id(resource: &Value) -> Uuid {
+    resource["id"].as_str().unwrap().parse().unwrap()
+}
+
+/// Returns `object` with `fields` added or replaced.
+pub fn merge_fields(mut object: Value, fields: Value) -> Value {
+    for (name, value) in fields.as_object().unwrap() {
+        object[name] = value.clone();
+    }
+    object
+}
+
 pub fn parse_time(rfc3339: &str) -> DateTime<Utc> {
     rfc3339.parse().unwrap()
 }
@@ -48,6 +62,8 @@ pub fn build_sample_jpeg() -> Vec<u8> {
 
 pub fn encode_black_jpeg(width: u32, height: u32) -> Vec<u8> {
     let mut jpeg = std::io::Cursor::new(Vec::new());
-    image::RgbImage::new(width, height).write_to(&mut jpeg, image::ImageFormat::Jpeg).unwrap();
+    image::RgbImage::new(width, height)
+        .write_to(&mut jpeg, image::ImageFormat::Jpeg)
+        .unwrap();
     jpeg.into_inner()
 }

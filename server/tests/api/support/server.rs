@@ -72,6 +72,10 @@ impl TestServer {
         }
     }
 
+    pub fn count_stored_objects(&self) -> usize {
+        self.photo_directory.path().read_dir().unwrap().count()
+    }
+
     pub async fn run_scheduled_jobs(&self) {
         run_scheduled_jobs(&self.app).await.unwrap();
     }

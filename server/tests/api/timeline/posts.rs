@@ -4,10 +4,13 @@ use sqlx::PgPool;
 use tonaseki::timeline;
 use uuid::Uuid;
 
-use super::{create_comment, create_post, get_id, list_ids};
+use super::{
+    COMMENT_BODY, POST_BODY,
+    support::{create_comment, create_post},
+};
 use crate::{
-    discovery::insert_block,
-    support::{TestServer, TestUser},
+    blocks::support::insert_block,
+    support::{TestServer, TestUser, get_id},
 };
 
 async fn create_photo_post(author: &TestUser) -> Value {
@@ -87,8 +90,8 @@ async fn club_filter_follows_the_topic(pool: PgPool) {
         .await
         .expect_success();
 
-    assert_eq!(list_ids(&author, "/posts?club_id=7").await, [get_id(&post)]);
-    assert!(list_ids(&author, "/posts?club_id=2").await.is_empty());
+    assert_eq!(author.list_ids("/posts?club_id=7").await, [get_id(&post)]);
+    assert!(author.list_ids("/posts?club_id=2").await.is_empty());
 }
 
 #[sqlx::test(migrations = false)]
@@ -100,7 +103,7 @@ async fn concurrent_retries_post_once(pool: PgPool) {
 
     let responses = join_all((0..5).map(|_| author.post("/posts", request.clone()))).await;
 
-    let stored_ids = list_ids(&author, "/posts").await;
+    let stored_ids = author.list_ids("/posts").await;
     for response in responses {
         assert_eq!(stored_ids, [get_id(&response.expect_success())]);
     }
@@ -137,7 +140,7 @@ async fn paging_during_writes_neither_repeats_nor_skips(pool: PgPool) {
     let authors = join_all((0..3).map(|_| server.create_user())).await;
     let mut expected_ids = Vec::new();
     for author in authors.iter().cycle().take(45) {
-        expected_ids.insert(0, create_post(author).await);
+        expected_ids.insert(0, create_post(author, POST_BODY).await);
     }
 
     let mut listed_ids = Vec::new();
@@ -145,7 +148,7 @@ async fn paging_during_writes_neither_repeats_nor_skips(pool: PgPool) {
     loop {
         let page = authors[0].get(&path).await.expect_success();
         listed_ids.extend(page["items"].as_array().unwrap().iter().map(get_id));
-        create_post(&authors[1]).await;
+        create_post(&authors[1], POST_BODY).await;
         let Some(cursor) = page["next_cursor"].as_str() else {
             break;
         };
@@ -159,14 +162,14 @@ async fn paging_during_writes_neither_repeats_nor_skips(pool: PgPool) {
 async fn another_users_post_cannot_be_deleted(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let (author, other) = (server.create_user().await, server.create_user().await);
-    let post_id = create_post(&author).await;
+    let post_id = create_post(&author, POST_BODY).await;
 
     other
         .delete(&format!("/posts/{post_id}"))
         .await
         .expect_error(403, "forbidden");
 
-    assert_eq!(list_ids(&other, "/posts").await, [post_id]);
+    assert_eq!(other.list_ids("/posts").await, [post_id]);
 }
 
 #[sqlx::test(migrations = false)]
@@ -211,7 +214,7 @@ async fn hiding_a_post_and_its_photo_is_reversible(pool: PgPool) {
 async fn block_hides_a_post_on_every_route(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let (author, viewer) = (server.create_user().await, server.create_user().await);
-    let path = format!("/posts/{}", create_post(&author).await);
+    let path = format!("/posts/{}", create_post(&author, POST_BODY).await);
 
     insert_block(&pool, &author, &viewer).await;
 
@@ -231,8 +234,8 @@ async fn block_hides_a_post_on_every_route(pool: PgPool) {
 async fn delete_user_data_erases_posts_and_comments(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let (user, other) = (server.create_user().await, server.create_user().await);
-    create_comment(&other, create_post(&user).await).await;
-    create_comment(&user, create_post(&other).await).await;
+    create_comment(&other, create_post(&user, POST_BODY).await, COMMENT_BODY).await;
+    create_comment(&user, create_post(&other, POST_BODY).await, COMMENT_BODY).await;
 
     timeline::delete_user_data(&mut pool.acquire().await.unwrap(), user.id)
         .await
@@ -251,7 +254,7 @@ async fn delete_user_data_erases_posts_and_comments(pool: PgPool) {
 async fn posts_and_comments_share_a_rate_limit(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let author = server.create_user().await;
-    let comments_path = format!("/posts/{}/comments", create_post(&author).await);
+    let comments_path = format!("/posts/{}/comments", create_post(&author, POST_BODY).await);
 
     let paths = ["/posts", &comments_path].into_iter().cycle().take(30);
     let responses = join_all(paths.map(|path| author.post(path, json!({"body": "連投"})))).await;
@@ -272,12 +275,12 @@ async fn posts_and_comments_share_a_rate_limit(pool: PgPool) {
 async fn created_until_omits_newer_posts(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let author = server.create_user().await;
-    let older_id = create_post(&author).await;
+    let older_id = create_post(&author, POST_BODY).await;
     let newest_shown = author
         .post("/posts", json!({"body": "先頭"}))
         .await
         .expect_success();
-    create_post(&author).await;
+    create_post(&author, POST_BODY).await;
 
     let path = format!(
         "/posts?created_until={}",
@@ -285,7 +288,7 @@ async fn created_until_omits_newer_posts(pool: PgPool) {
     );
 
     assert_eq!(
-        list_ids(&author, &path).await,
+        author.list_ids(&path).await,
         [get_id(&newest_shown), older_id]
     );
 }
