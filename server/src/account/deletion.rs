@@ -38,10 +38,11 @@ pub(super) async fn delete_user_data(
     user_id: Uuid,
 ) -> ApiResult<()> {
     let now = state.now();
-    // The notice reads the address, so it precedes the removal.
+    // The notice reads the address and the event reads the likes, so both precede the removal.
     auth::enqueue_notice(connection, user_id, Notice::AccountDeleted).await?;
+    blocks::publish_status_change(connection, user_id).await?;
     auth::delete_user_data(connection, &state.keys, user_id).await?;
-    let partner_ids = reports::end_conversations(connection, user_id, None, now).await?;
+    reports::end_conversations(connection, user_id, None, now).await?;
     reports::delete_user_data(connection, user_id).await?;
     blocks::delete_user_data(connection, user_id).await?;
     likes::delete_user_data(connection, user_id).await?;
@@ -53,7 +54,5 @@ pub(super) async fn delete_user_data(
     membership::delete_user_data(connection, user_id).await?;
     ledger::anonymize_user_data(connection, user_id).await?;
     photos::delete_user_data(connection, user_id).await?;
-    profiles::delete_user_data(connection, user_id).await?;
-
-    blocks::publish_visibility_change(connection, &partner_ids).await
+    profiles::delete_user_data(connection, user_id).await
 }

@@ -7,7 +7,11 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{Language, credentials::CODE_LENGTH, hash_secret, mails, verify_secret};
+use super::{
+    Language,
+    credentials::{CODE_LENGTH, verify_secret},
+    hash_secret, mails,
+};
 use crate::{
     error::{ApiError, ApiResult, FieldErrorCode},
     infrastructure::{

@@ -38,7 +38,7 @@ pub fn parse_email(input: &str) -> Result<String, InvalidValue> {
 }
 
 /// Checks the length only; a password is never normalized.
-pub fn parse_password(password: String) -> Result<String, InvalidValue> {
+pub(super) fn parse_password(password: String) -> Result<String, InvalidValue> {
     let length = password.chars().count();
     let code = match length {
         ..MIN_PASSWORD_LENGTH => FieldErrorCode::TooShort,
@@ -68,7 +68,7 @@ pub async fn hash_secret(secret: String) -> ApiResult<String> {
 }
 
 /// Does the same work when `hash` is `None`, so that timing does not reveal whether an account exists.
-pub async fn verify_secret(secret: String, hash: Option<&str>) -> ApiResult<bool> {
+pub(super) async fn verify_secret(secret: String, hash: Option<&str>) -> ApiResult<bool> {
     let Some(hash) = hash else {
         hash_secret(secret).await?;
         return Ok(false);

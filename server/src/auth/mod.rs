@@ -13,7 +13,7 @@ mod sign_in;
 mod users;
 
 pub use codes::{CodeMailJob, purge_expired_codes, send_code_mail};
-pub use credentials::{hash_secret, parse_email, verify_secret};
+pub use credentials::{hash_secret, parse_email};
 pub use extractors::{ActiveSession, Viewer};
 pub use mails::{Notice, NoticeMailJob, enqueue_notice, send_notice_mail};
 pub use password_limits::PasswordLimits;

@@ -2,7 +2,7 @@
 
 use std::net::IpAddr;
 
-use super::verify_secret;
+use super::credentials::verify_secret;
 use crate::{error::ApiResult, infrastructure::attempt_limits::AttemptLimit, state::AppState};
 
 pub struct PasswordLimits {

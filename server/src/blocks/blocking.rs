@@ -2,9 +2,9 @@ use chrono::{DateTime, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::events::publish_visibility_change;
 use crate::{
     error::{ApiError, ApiResult, FieldErrorCode},
-    infrastructure::events::{Event, Resource, publish_event},
     ledger, likes, recruitments, reports,
     state::AppState,
 };
@@ -82,24 +82,6 @@ pub(super) async fn delete_block(
         publish_visibility_change(&mut transaction, &[blocker_id, blocked_id]).await?;
     }
     Ok(transaction.commit().await?)
-}
-
-/// Makes the apps of `user_ids` refetch everything that shows another user.
-pub async fn publish_visibility_change(
-    connection: &mut PgConnection,
-    user_ids: &[Uuid],
-) -> ApiResult<()> {
-    use Resource::*;
-    let event = Event::StateChanged(vec![
-        Me,
-        Likes,
-        Conversations,
-        Plans,
-        Recruitments,
-        Timeline,
-        Users,
-    ]);
-    publish_event(connection, user_ids, &event).await
 }
 
 pub async fn delete_user_data(connection: &mut PgConnection, user_id: Uuid) -> ApiResult<()> {

@@ -1,15 +1,17 @@
 use axum::{extract::State, http::StatusCode};
-use chrono::{DateTime, Utc};
-use serde::{Deserialize, Serialize};
+use serde::Deserialize;
 use utoipa::ToSchema;
 use utoipa_axum::{router::OpenApiRouter, routes};
 use uuid::Uuid;
 
-use super::blocking;
+use super::{
+    blocking,
+    list::{BlockedUser, load_block_page},
+};
 use crate::{
     auth::Viewer,
     error::ApiResult,
-    http::{Json, Keyset, PAGE_QUERY_LIMIT, Page, PageQuery, Pager, Path},
+    http::{Json, Page, PageQuery, Pager, Path},
     state::AppState,
 };
 
@@ -22,17 +24,6 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 #[derive(Deserialize, ToSchema)]
 struct BlockRequest {
     user_id: Uuid,
-}
-
-/// Only what identifies the user; a block hides their activity from the blocker too.
-#[derive(Serialize, ToSchema)]
-struct BlockedUser {
-    user_id: Uuid,
-    nickname: String,
-    club_id: i16,
-    #[schema(required)]
-    thumbnail_url: Option<String>,
-    blocked_at: DateTime<Utc>,
 }
 
 /// Hides the two users from each other and ends their friendship and applications.
@@ -63,28 +54,7 @@ async fn list_blocks(
     viewer: Viewer,
     pager: Pager,
 ) -> ApiResult<Json<Page<BlockedUser>>> {
-    let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
-    let users = sqlx::query_as!(
-        BlockedUser,
-        "SELECT user_id, nickname, club_id, build_thumbnail_url(photo_ids[1]) AS thumbnail_url,
-                blocks.created_at AS blocked_at
-         FROM blocks JOIN profiles ON user_id = blocked_id
-         WHERE blocker_id = $1 AND (blocks.created_at, blocked_id) < ($2, $3) AND is_active
-             AND NOT EXISTS (
-                 SELECT FROM blocks inverse WHERE inverse.blocker_id = user_id AND inverse.blocked_id = $1
-             )
-         ORDER BY blocks.created_at DESC, blocked_id DESC
-         LIMIT $4",
-        viewer.user_id,
-        before.timestamp,
-        before.id,
-        PAGE_QUERY_LIMIT,
-    )
-    .fetch_all(&state.pool)
-    .await?;
-    Ok(Json(pager.build_page(
-        users,
-        |user| Keyset::new(user.blocked_at, user.user_id),
-        |user| user,
-    )))
+    load_block_page(&state.pool, viewer.user_id, &pager)
+        .await
+        .map(Json)
 }

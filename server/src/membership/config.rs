@@ -5,8 +5,9 @@ use std::{path::PathBuf, sync::Arc};
 use anyhow::{Context, bail};
 
 use super::{
-    PurchaseVerifier, UnconfiguredVerifier,
+    PurchaseVerifier,
     app_store::{AppStoreEnvironment, AppStoreVerifier},
+    verifier::UnconfiguredVerifier,
 };
 
 #[derive(Clone, Debug, clap::Args)]

@@ -15,9 +15,8 @@ pub use config::{StoreConfig, build_purchase_verifier};
 pub use job::run_scheduled_job;
 pub use plan::{MembershipPlan, add_months};
 pub use routes::build_router;
-pub use status::{MembershipState, MembershipStatus, get_status};
+pub use status::{MembershipStatus, get_status};
 pub use subscriptions::{delete_user_data, record_notification, record_purchase};
 pub use verifier::{
-    PurchaseVerifier, RenewalState, StoreNotification, StoreTransaction, UnconfiguredVerifier,
-    VerificationError,
+    PurchaseVerifier, RenewalState, StoreNotification, StoreTransaction, VerificationError,
 };

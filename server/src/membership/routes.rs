@@ -41,9 +41,9 @@ async fn submit_purchase(
         .services
         .purchase_verifier
         .verify_transaction(&request.purchase_token)?;
-    Ok(Json(
-        record_purchase(&state.pool, viewer.user_id, &purchase, state.now()).await?,
-    ))
+    record_purchase(&state.pool, viewer.user_id, &purchase, state.now())
+        .await
+        .map(Json)
 }
 
 /// Receives App Store Server Notifications V2, authenticated by their signature.

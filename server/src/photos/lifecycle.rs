@@ -4,7 +4,7 @@ use chrono::TimeDelta;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::{ProcessedPhoto, build_photo_key, build_thumbnail_key};
+use super::{ProcessedPhoto, build_photo_key, keys::build_thumbnail_key};
 use crate::{
     auth,
     error::{ApiError, ApiResult, FieldErrorCode},
@@ -48,7 +48,7 @@ pub async fn store_photo(
     Ok(photo_id)
 }
 
-/// Claims the owner's fresh uploads for one profile or post. Any other id is an error on `field`.
+/// Attaches the owner's unused uploads to a profile or post. Any other id is an error on `field`.
 pub async fn attach_photos(
     connection: &mut PgConnection,
     owner_id: Uuid,

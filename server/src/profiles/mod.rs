@@ -9,4 +9,4 @@ mod summary;
 pub use editing::{ProfileFields, delete_user_data, record_login, save_profile};
 pub use moderation::{hide_profile_content, restore_profile_content};
 pub use routes::build_router;
-pub use summary::{FanLevel, Gender, LastSeen, UserSummary, get_visible_user};
+pub use summary::{FanLevel, Gender, UserSummary, get_visible_user};

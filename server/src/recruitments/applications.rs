@@ -6,24 +6,19 @@ use uuid::Uuid;
 
 use super::{
     lists::RecruitmentRole,
-    members::{publish_recruitments_changed, update_accepted_counts},
+    locking::{lock_application, lock_recruitment},
+    members::publish_recruitments_changed,
     recruitment::{
         Application, ApplicationState, RecruitmentCondition, build_women_only_error,
         get_recruitment,
     },
 };
 use crate::{
+    auth,
     chat::{self, OpenReason},
     error::{ApiError, ApiResult, ErrorCode},
-    ledger::lock_users,
     notifications::{Notification, NotificationType, notify_users},
 };
-
-struct LockedApplication {
-    recruitment_id: Uuid,
-    applicant_id: Uuid,
-    application: Application,
-}
 
 /// An applicant who withdrew can apply again; one who was declined cannot.
 pub async fn create_application(
@@ -47,6 +42,7 @@ pub async fn create_application(
         ));
     }
     lock_recruitment(&mut transaction, recruitment_id, [owner_id, applicant_id]).await?;
+    auth::lock_active_user(&mut transaction, applicant_id).await?;
     let recruitment = get_recruitment(&mut transaction, applicant_id, recruitment_id, now).await?;
     if recruitment
         .my_application
@@ -189,64 +185,6 @@ pub async fn withdraw_application(
     Ok(application)
 }
 
-/// Locking the users too orders this transaction against a block or an account deletion.
-async fn lock_recruitment(
-    connection: &mut PgConnection,
-    recruitment_id: Uuid,
-    user_ids: [Uuid; 2],
-) -> ApiResult<()> {
-    lock_users(connection, &user_ids).await?;
-    sqlx::query!(
-        "SELECT FROM recruitments WHERE id = $1 FOR NO KEY UPDATE",
-        recruitment_id
-    )
-    .execute(connection)
-    .await?;
-    Ok(())
-}
-
-/// Fails with `not_found` unless the viewer has `role` in the application and may see the applicant.
-async fn lock_application(
-    connection: &mut PgConnection,
-    viewer_id: Uuid,
-    role: RecruitmentRole,
-    application_id: Uuid,
-) -> ApiResult<LockedApplication> {
-    let parties = sqlx::query!(
-        "SELECT recruitment_id, owner_id, applicant_id
-         FROM applications JOIN recruitments ON recruitments.id = recruitment_id
-         WHERE applications.id = $1 AND $2 = CASE WHEN $3 THEN owner_id ELSE applicant_id END",
-        application_id,
-        viewer_id,
-        role == RecruitmentRole::Owner,
-    )
-    .fetch_optional(&mut *connection)
-    .await?
-    .ok_or_else(|| ApiError::not_found("application"))?;
-    lock_recruitment(
-        connection,
-        parties.recruitment_id,
-        [parties.owner_id, parties.applicant_id],
-    )
-    .await?;
-    let application = sqlx::query_as!(
-        Application,
-        r#"SELECT id, state AS "state: ApplicationState", conversation_id
-           FROM applications JOIN visible_profiles($2) ON user_id = applicant_id
-           WHERE id = $1"#,
-        application_id,
-        parties.owner_id,
-    )
-    .fetch_optional(connection)
-    .await?
-    .ok_or_else(|| ApiError::not_found("application"))?;
-    Ok(LockedApplication {
-        recruitment_id: parties.recruitment_id,
-        applicant_id: parties.applicant_id,
-        application,
-    })
-}
-
 async fn check_both_female(
     connection: &mut PgConnection,
     owner_id: Uuid,
@@ -261,42 +199,5 @@ async fn check_both_female(
         Ok(())
     } else {
         Err(build_women_only_error())
-    }
-}
-
-impl LockedApplication {
-    fn check_pending(&self) -> ApiResult<()> {
-        if self.application.state == ApplicationState::Pending {
-            return Ok(());
-        }
-        let message = format!(
-            "application state must be Pending, got {:?}",
-            self.application.state
-        );
-        Err(ApiError::new(ErrorCode::ApplicationNotPending, message))
-    }
-
-    async fn set_state(
-        &self,
-        connection: &mut PgConnection,
-        state: ApplicationState,
-        conversation_id: Option<Uuid>,
-    ) -> ApiResult<Application> {
-        let id = self.application.id;
-        publish_recruitments_changed(connection, &[self.recruitment_id]).await?;
-        sqlx::query!(
-            "UPDATE applications SET state = $2, conversation_id = $3 WHERE id = $1",
-            id,
-            state as ApplicationState,
-            conversation_id,
-        )
-        .execute(&mut *connection)
-        .await?;
-        update_accepted_counts(connection, &[self.recruitment_id]).await?;
-        Ok(Application {
-            id,
-            state,
-            conversation_id,
-        })
     }
 }

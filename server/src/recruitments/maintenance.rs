@@ -1,4 +1,4 @@
-//! What time, fixture changes, blocks, moderation and account deletion do to recruitments.
+//! Effects of expiry, fixture changes, blocks, moderation and account deletion on recruitments.
 
 use sqlx::PgConnection;
 use uuid::Uuid;

@@ -1,4 +1,4 @@
-//! Bookkeeping shared by every change to a recruitment or its applications.
+//! Counts and events shared by every change to a recruitment or its applications.
 
 use sqlx::PgConnection;
 use uuid::Uuid;

@@ -7,6 +7,7 @@ mod applicants;
 mod applications;
 mod lists;
 
+mod locking;
 mod maintenance;
 mod members;
 mod posting;
@@ -19,7 +20,5 @@ pub use maintenance::{
     reopen_after_postponement, run_scheduled_job, set_recruitment_hidden, update_fixture_venue,
 };
 pub use posting::{RecruitmentRequest, create_recruitment};
-pub use recruitment::{
-    Application, ApplicationState, Recruitment, RecruitmentCondition, RecruitmentState,
-};
+pub use recruitment::{Application, Recruitment, RecruitmentCondition};
 pub use routes::build_router;

@@ -1,8 +1,10 @@
-//! What an owner does to a recruitment.
+//! Creating, closing and editing a recruitment.
+
+use std::ops::RangeInclusive;
 
 use chrono::{DateTime, NaiveDate, Utc};
 use serde::Deserialize;
-use sqlx::PgPool;
+use sqlx::{PgPool, PgTransaction};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -11,6 +13,7 @@ use super::{
     recruitment::{Recruitment, RecruitmentCondition, build_women_only_error, get_recruitment},
 };
 use crate::{
+    auth,
     error::{ApiError, ApiResult, FieldErrorCode},
     fixtures::GameSelection,
     infrastructure::clock::to_jst_date,
@@ -18,7 +21,7 @@ use crate::{
     validation::{InvalidValue, Validator, check_range, validate_field},
 };
 
-const CAPACITIES: std::ops::RangeInclusive<i16> = 1..=5;
+const CAPACITIES: RangeInclusive<i16> = 1..=5;
 const MAX_NOTE_LENGTH: usize = 300;
 
 #[derive(Deserialize, ToSchema)]
@@ -81,6 +84,7 @@ pub async fn create_recruitment(
     };
 
     let mut transaction = pool.begin().await?;
+    auth::lock_active_user(&mut transaction, owner_id).await?;
     let game = selection
         .resolve(&mut transaction, validator, to_jst_date(now))
         .await?;
@@ -113,10 +117,7 @@ pub async fn create_recruitment(
     )
     .fetch_one(&mut *transaction)
     .await?;
-    let recruitment = get_recruitment(&mut transaction, owner_id, recruitment_id, now).await?;
-    publish_recruitments_changed(&mut transaction, &[recruitment_id]).await?;
-    transaction.commit().await?;
-    Ok(recruitment)
+    commit_change(transaction, owner_id, recruitment_id, now).await
 }
 
 /// Idempotent. Accepted companions stay accepted.
@@ -139,10 +140,7 @@ pub async fn close_recruitment(
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or_else(|| ApiError::not_found("recruitment"))?;
-    let recruitment = get_recruitment(&mut transaction, owner_id, recruitment_id, now).await?;
-    publish_recruitments_changed(&mut transaction, &[recruitment_id]).await?;
-    transaction.commit().await?;
-    Ok(recruitment)
+    commit_change(transaction, owner_id, recruitment_id, now).await
 }
 
 pub async fn set_meeting_note(
@@ -164,6 +162,16 @@ pub async fn set_meeting_note(
     .fetch_optional(&mut *transaction)
     .await?
     .ok_or_else(|| ApiError::not_found("recruitment"))?;
+    commit_change(transaction, owner_id, recruitment_id, now).await
+}
+
+/// Returns the changed recruitment. Fails with `not_found`, and rolls back, if staff have hidden it.
+async fn commit_change(
+    mut transaction: PgTransaction<'_>,
+    owner_id: Uuid,
+    recruitment_id: Uuid,
+    now: DateTime<Utc>,
+) -> ApiResult<Recruitment> {
     let recruitment = get_recruitment(&mut transaction, owner_id, recruitment_id, now).await?;
     publish_recruitments_changed(&mut transaction, &[recruitment_id]).await?;
     transaction.commit().await?;

@@ -25,26 +25,25 @@ pub struct EndedConversation {
 }
 
 /// Records the end of `user_id`'s conversation with `partner_id`, or with everyone when that is
-/// `None`, for each side that could see it. Returns the users for whom a conversation ended now.
+/// `None`, for each side that could see it.
 pub async fn end_conversations(
     connection: &mut PgConnection,
     user_id: Uuid,
     partner_id: Option<Uuid>,
     now: DateTime<Utc>,
-) -> ApiResult<Vec<Uuid>> {
-    let user_ids = sqlx::query_scalar!(
+) -> ApiResult<()> {
+    sqlx::query!(
         "INSERT INTO ended_conversations (user_id, other_user_id, conversation_id, ended_at)
          SELECT side.user_id, side.other_user_id, id, $3
          FROM conversations, LATERAL (VALUES (user_a, user_b), (user_b, user_a)) side (user_id, other_user_id)
          WHERE (user_a = $1 OR user_b = $1) AND ($2::uuid IS NULL OR $2 IN (user_a, user_b))
              AND hidden_from IS DISTINCT FROM side.user_id
-         ON CONFLICT DO NOTHING
-         RETURNING user_id",
+         ON CONFLICT DO NOTHING",
         user_id,
         partner_id,
         now,
-    );
-    Ok(user_ids.fetch_all(connection).await?)
+    ).execute(connection).await?;
+    Ok(())
 }
 
 pub async fn resume_conversation(
@@ -94,7 +93,7 @@ pub async fn can_report_user(
     Ok(reporter_id != user_id && is_reachable.fetch_one(connection).await?)
 }
 
-pub(super) async fn list_reportable(
+pub(super) async fn list_ended_conversations(
     state: &AppState,
     user_id: Uuid,
     before: Keyset,

@@ -19,6 +19,6 @@ pub use review::{
     list_queue_items,
 };
 pub use routes::build_router;
-pub use snapshot::{Snapshot, SnapshotMessage};
+pub use snapshot::Snapshot;
 pub use snapshot_photos::find_snapshot_photo;
 pub use submission::{ReportDetails, submit_report};

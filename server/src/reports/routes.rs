@@ -83,7 +83,8 @@ async fn list_ended_conversations(
     pager: Pager,
 ) -> ApiResult<Json<Page<EndedConversation>>> {
     let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
-    let items = ended_conversations::list_reportable(&state, viewer.user_id, before).await?;
+    let items =
+        ended_conversations::list_ended_conversations(&state, viewer.user_id, before).await?;
     Ok(Json(pager.build_page(
         items,
         |item| Keyset::new(item.ended_at, item.conversation_id),

@@ -52,7 +52,7 @@ pub async fn submit_report(
         capture_snapshot(&mut transaction, reporter_id, target, now).await?;
     let storage = state.services.photo_storage.as_ref();
     snapshot.photo_ids = copy_photos(&mut transaction, storage, &snapshot.photo_ids).await?;
-    // Taken after the copy, so that slow photo storage does not hold up either user.
+    // Locked after the copy, so that slow photo storage blocks neither user's writes.
     ledger::lock_users(&mut transaction, &[reporter_id, author_id]).await?;
 
     let report = NewReport {

@@ -1,4 +1,4 @@
-//! What fixture changes and account deletion do to plans.
+//! Effects of fixture changes and account deletion on plans.
 
 use sqlx::PgConnection;
 use uuid::Uuid;

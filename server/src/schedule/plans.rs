@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
+    auth,
     error::{ApiError, ApiResult, ErrorCode},
     fixtures::{Game, GameSelection, SelectedGame},
     infrastructure::{
@@ -51,7 +52,7 @@ pub struct PlanRequest {
 }
 
 impl PlanRequest {
-    /// Returns the game and the normalised seat area.
+    /// Returns the game and the normalized seat area.
     async fn validate(
         &self,
         connection: &mut PgConnection,
@@ -118,6 +119,7 @@ pub async fn create_plan(
     now: DateTime<Utc>,
 ) -> ApiResult<Plan> {
     let mut transaction = pool.begin().await?;
+    auth::lock_active_user(&mut transaction, user_id).await?;
     let (game, seat_area) = request.validate(&mut transaction, to_jst_date(now)).await?;
     game.check_not_postponed()?;
     let plan_id = Uuid::now_v7();

@@ -71,9 +71,9 @@ async fn update_plan(
     Json(request): Json<PlanRequest>,
 ) -> ApiResult<Json<Plan>> {
     let today = to_jst_date(state.now());
-    Ok(Json(
-        plans::update_plan(&state.pool, viewer.user_id, plan_id, request, today).await?,
-    ))
+    plans::update_plan(&state.pool, viewer.user_id, plan_id, request, today)
+        .await
+        .map(Json)
 }
 
 /// Fails with `plan_read_only` for a past plan.

@@ -9,7 +9,10 @@ mod pages;
 mod router;
 mod schedule_uploads;
 mod sessions;
+mod suspension_messages;
 mod undo;
+mod user_lookup;
+mod user_status;
 
 pub use accounts::{CreateStaffArguments, create_staff_account, run_create_staff_command};
 pub use router::build_router;

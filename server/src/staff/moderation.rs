@@ -1,16 +1,14 @@
-//! Staff decisions about reports and users. Each one commits together with its audit entry.
+//! Staff decisions about reports. Each one commits together with its audit entry.
 
 use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{
     audit_log::{Action, find_effective_action, record_action},
-    labels::get_suspension_message,
     page::Outcome,
+    user_status::apply_suspension,
 };
 use crate::{
-    account,
-    auth::{self, Language, Notice},
     chat,
     error::{ApiError, ApiResult},
     infrastructure::events::{Event, Resource, publish_event},
@@ -126,110 +124,4 @@ pub(super) async fn set_content_hidden(
         }
         ReportTargetType::User => Err(ApiError::internal("target_type user has no hidden flag")),
     }
-}
-
-pub async fn suspend_user(
-    state: &AppState,
-    staff_id: Uuid,
-    user_id: Uuid,
-    reason: ReportReason,
-) -> ApiResult<Outcome> {
-    let mut transaction = state.pool.begin().await?;
-    let Some(action) = apply_suspension(&mut transaction, user_id, reason).await? else {
-        return Ok(Outcome::AlreadyHandled);
-    };
-    record_action(
-        &mut transaction,
-        staff_id,
-        Some(user_id),
-        &action,
-        state.now(),
-    )
-    .await?;
-    transaction.commit().await?;
-    Ok(Outcome::Suspended)
-}
-
-/// Returns `None` when the user is already suspended or deleted.
-async fn apply_suspension(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    reason: ReportReason,
-) -> ApiResult<Option<Action>> {
-    let language = sqlx::query_scalar!(
-        r#"SELECT language AS "language: Language" FROM users WHERE id = $1"#,
-        user_id
-    )
-    .fetch_optional(&mut *connection)
-    .await?
-    .ok_or_else(|| ApiError::not_found("user"))?;
-    let is_suspended = suspend_with_notice(
-        connection,
-        user_id,
-        get_suspension_message(reason, language),
-    )
-    .await?;
-    Ok(is_suspended.then_some(Action::SuspendUser { user_id, reason }))
-}
-
-/// Returns false, and sends no mail, when the user is not active.
-pub(super) async fn suspend_with_notice(
-    connection: &mut PgConnection,
-    user_id: Uuid,
-    message: &str,
-) -> ApiResult<bool> {
-    let is_suspended = auth::suspend_user(connection, user_id, message).await?;
-    if is_suspended {
-        auth::enqueue_notice(connection, user_id, Notice::AccountSuspended).await?;
-    }
-    Ok(is_suspended)
-}
-
-pub async fn reinstate_user(state: &AppState, staff_id: Uuid, user_id: Uuid) -> ApiResult<Outcome> {
-    let mut transaction = state.pool.begin().await?;
-    let suspension_reason = sqlx::query_scalar!(
-        r#"SELECT suspension_reason AS "suspension_reason!" FROM users
-           WHERE id = $1 AND status = 'suspended' FOR NO KEY UPDATE"#,
-        user_id,
-    );
-    let Some(suspension_reason) = suspension_reason.fetch_optional(&mut *transaction).await? else {
-        return Ok(Outcome::AlreadyHandled);
-    };
-    auth::reinstate_user(&mut transaction, user_id).await?;
-    let action = Action::ReinstateUser {
-        user_id,
-        suspension_reason,
-    };
-    record_action(
-        &mut transaction,
-        staff_id,
-        Some(user_id),
-        &action,
-        state.now(),
-    )
-    .await?;
-    transaction.commit().await?;
-    Ok(Outcome::Reinstated)
-}
-
-pub async fn schedule_deletion(
-    state: &AppState,
-    staff_id: Uuid,
-    user_id: Uuid,
-) -> ApiResult<Outcome> {
-    let now = state.now();
-    let mut transaction = state.pool.begin().await?;
-    if !account::schedule_deletion(&mut transaction, user_id, now).await? {
-        return Ok(Outcome::AlreadyHandled);
-    }
-    record_action(
-        &mut transaction,
-        staff_id,
-        Some(user_id),
-        &Action::ScheduleDeletion { user_id },
-        now,
-    )
-    .await?;
-    transaction.commit().await?;
-    Ok(Outcome::DeletionScheduled)
 }

@@ -8,7 +8,7 @@ use chrono::TimeDelta;
 use uuid::Uuid;
 
 use crate::{
-    auth::verify_secret,
+    auth::PasswordLimits,
     error::{ApiError, ApiResult, ErrorCode},
     infrastructure::{
         attempt_limits::AttemptLimit,
@@ -19,15 +19,17 @@ use crate::{
 
 const COOKIE_NAME: &str = "staff_session";
 const SESSION_LIFETIME: TimeDelta = TimeDelta::hours(12);
-const FAILURES_PER_ADDRESS: AttemptLimit = AttemptLimit {
-    name: "staff_failures_per_address",
-    max_attempts: 5,
-    window: TimeDelta::minutes(15),
-};
-const FAILURES_PER_IP: AttemptLimit = AttemptLimit {
-    name: "staff_failures_per_ip",
-    max_attempts: 30,
-    window: TimeDelta::minutes(15),
+const PASSWORD_LIMITS: PasswordLimits = PasswordLimits {
+    per_address: AttemptLimit {
+        name: "staff_failures_per_address",
+        max_attempts: 5,
+        window: TimeDelta::minutes(15),
+    },
+    per_ip: AttemptLimit {
+        name: "staff_failures_per_ip",
+        max_attempts: 30,
+        window: TimeDelta::minutes(15),
+    },
 };
 
 /// A signed-in member of staff. A user's token is never accepted.
@@ -81,30 +83,22 @@ pub async fn create_session(
     client_ip: IpAddr,
 ) -> ApiResult<String> {
     let now = state.now();
-    let email_hash = state.keys.hash_identifier(email);
-    let ip_hash = state.keys.hash_identifier(&client_ip.to_string());
-    let mut transaction = state.pool.begin().await?;
-    FAILURES_PER_ADDRESS
-        .record_attempt(&mut transaction, &email_hash, now)
-        .await?;
-    FAILURES_PER_IP
-        .record_attempt(&mut transaction, &ip_hash, now)
-        .await?;
     let password_hash = sqlx::query_scalar!(
         "SELECT password_hash FROM staff_accounts WHERE email = $1",
         email
     )
-    .fetch_optional(&mut *transaction)
+    .fetch_optional(&state.pool)
     .await?;
-    transaction.commit().await?;
 
     let build_error = || ApiError::new(ErrorCode::InvalidCredentials, "email or password is wrong");
-    if !verify_secret(password, password_hash.as_deref()).await? {
+    if !PASSWORD_LIMITS
+        .verify_password(state, email, client_ip, password, password_hash.as_deref())
+        .await?
+    {
         return Err(build_error());
     }
 
     let token = generate_token();
-    let mut transaction = state.pool.begin().await?;
     // Match the hash again under a lock: a concurrent `--replace` must not miss this session.
     sqlx::query!(
         "WITH expired AS (DELETE FROM staff_sessions WHERE expires_at <= $4)
@@ -117,16 +111,9 @@ pub async fn create_session(
         now,
         now + SESSION_LIFETIME,
     )
-    .fetch_optional(&mut *transaction)
+    .fetch_optional(&state.pool)
     .await?
     .ok_or_else(build_error)?;
-    FAILURES_PER_ADDRESS
-        .reset_attempts(&mut transaction, &email_hash)
-        .await?;
-    FAILURES_PER_IP
-        .refund_attempt(&mut transaction, &ip_hash)
-        .await?;
-    transaction.commit().await?;
     Ok(token)
 }
 

@@ -6,11 +6,12 @@ use uuid::Uuid;
 
 use super::{
     audit_log::{Action, find_effective_action},
-    moderation::{set_content_hidden, suspend_with_notice},
+    moderation::set_content_hidden,
     page::Outcome,
+    user_status::{lift_suspension, suspend_with_notice},
 };
 use crate::{
-    account, auth,
+    account,
     error::{ApiResult, ErrorCode},
     fixtures, ledger, profiles, reports,
     state::AppState,
@@ -61,7 +62,7 @@ async fn revert_action(
                 .await
                 .map(|()| true)
         }
-        Action::SuspendUser { user_id, .. } => auth::reinstate_user(connection, *user_id).await,
+        Action::SuspendUser { user_id, .. } => lift_suspension(connection, *user_id).await,
         Action::ReinstateUser {
             user_id,
             suspension_reason,

@@ -4,26 +4,25 @@ use axum::{
     extract::State,
     response::{Html, Redirect},
 };
-use chrono::{DateTime, Utc};
 use serde::Deserialize;
-use unicode_normalization::UnicodeNormalization;
 use uuid::Uuid;
 
 use super::queue::SuspensionForm;
 use crate::{
     auth::UserStatus,
     error::{ApiError, ApiResult},
-    http::{PAGE_QUERY_LIMIT, Page, Pager, Path, Query},
+    http::{Page, Pager, Path, Query},
     reports::{self, Report, ReportReason},
     staff::{
         audit_log::{AuditEntry, list_entries},
         labels::{Label, Tone, get_club_name},
-        moderation,
         page::{Layout, format_form_value, render_page},
         sessions::Staff,
+        user_lookup::{UserRecord, find_users, load_users},
+        user_status,
     },
     state::AppState,
-    text::{build_lookup_key, parse_text},
+    text::parse_text,
 };
 
 /// The longest e-mail address.
@@ -44,22 +43,6 @@ struct UserPage {
     user: UserRecord,
     audit_entries: Vec<AuditEntry>,
     page: Page<Report>,
-}
-
-/// The profile's fields are `None` before profile setup and after deletion.
-struct UserRecord {
-    id: Uuid,
-    email: Option<String>,
-    status: UserStatus,
-    suspension_reason: Option<String>,
-    created_at: DateTime<Utc>,
-    delete_at: Option<DateTime<Utc>>,
-    nickname: Option<String>,
-    birth_year: Option<i16>,
-    club_id: Option<i16>,
-    bio: Option<String>,
-    thumbnail_url: Option<String>,
-    last_login_at: Option<DateTime<Utc>>,
 }
 
 #[derive(Deserialize)]
@@ -116,7 +99,7 @@ pub async fn suspend_user(
     Path(user_id): Path<Uuid>,
     Form(form): Form<SuspensionForm>,
 ) -> ApiResult<Redirect> {
-    let outcome = moderation::suspend_user(&state, staff.id, user_id, form.reason).await?;
+    let outcome = user_status::suspend_user(&state, staff.id, user_id, form.reason).await?;
     Ok(outcome.redirect_to(&format!("/staff/users/{user_id}"), None))
 }
 
@@ -125,7 +108,7 @@ pub async fn reinstate_user(
     staff: Staff,
     Path(user_id): Path<Uuid>,
 ) -> ApiResult<Redirect> {
-    let outcome = moderation::reinstate_user(&state, staff.id, user_id).await?;
+    let outcome = user_status::reinstate_user(&state, staff.id, user_id).await?;
     Ok(outcome.redirect_to(&format!("/staff/users/{user_id}"), None))
 }
 
@@ -134,41 +117,6 @@ pub async fn schedule_deletion(
     staff: Staff,
     Path(user_id): Path<Uuid>,
 ) -> ApiResult<Redirect> {
-    let outcome = moderation::schedule_deletion(&state, staff.id, user_id).await?;
+    let outcome = user_status::schedule_deletion(&state, staff.id, user_id).await?;
     Ok(outcome.redirect_to(&format!("/staff/users/{user_id}"), None))
-}
-
-/// Matches a whole id, address or nickname. A nickname matches as typed or in its NFKC form.
-async fn find_users(state: &AppState, search: &str, after_id: Uuid) -> ApiResult<Vec<UserRecord>> {
-    let lookup_key = build_lookup_key(search);
-    let user_ids = sqlx::query_scalar!(
-        r#"SELECT id AS "id!" FROM (
-               SELECT id FROM users WHERE id = $1 OR email = $2
-               UNION
-               SELECT user_id FROM profiles WHERE lower(nickname) IN (lower($3), lower($4))
-           ) matches
-           WHERE id > $5 ORDER BY id LIMIT $6"#,
-        lookup_key.parse::<Uuid>().ok(),
-        lookup_key,
-        search,
-        search.nfkc().collect::<String>(),
-        after_id,
-        PAGE_QUERY_LIMIT,
-    );
-    load_users(state, &user_ids.fetch_all(&state.pool).await?).await
-}
-
-async fn load_users(state: &AppState, user_ids: &[Uuid]) -> ApiResult<Vec<UserRecord>> {
-    let users = sqlx::query_as!(
-        UserRecord,
-        r#"SELECT id, email, status AS "status: _", suspension_reason, created_at,
-                  (SELECT delete_at FROM scheduled_deletions WHERE user_id = id) AS delete_at,
-                  nickname AS "nickname?", birth_year AS "birth_year?", club_id AS "club_id?", bio AS "bio?",
-                  CASE WHEN is_active THEN build_thumbnail_url(photo_ids[1]) END AS thumbnail_url,
-                  last_login_at AS "last_login_at?"
-           FROM users LEFT JOIN profiles ON user_id = id
-           WHERE id = ANY($1) ORDER BY id"#,
-        user_ids,
-    );
-    Ok(users.fetch_all(&state.pool).await?)
 }

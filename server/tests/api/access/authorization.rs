@@ -76,9 +76,7 @@ async fn every_other_operation_refuses_a_missing_or_unknown_token(pool: PgPool) 
 async fn suspended_user_is_refused_everywhere_else(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let sample = Sample::create(&server).await;
-    tonaseki::auth::suspend_user(&mut pool.acquire().await.unwrap(), sample.owner.id, "spam")
-        .await
-        .unwrap();
+    server.suspend_user(&sample.owner).await;
 
     for operation in list_bearer_operations()
         .filter(|operation| !OPERATIONS_OPEN_WHILE_SUSPENDED.contains(&&*operation.name))

@@ -5,6 +5,7 @@ use sqlx::{AssertSqlSafe, PgPool};
 use super::{CONTENT_MARKER, FRIEND_TEXT, MESSAGE_BODY, NICKNAME, create_user_with_history};
 use crate::{
     fixtures::support::start_server_with_fixtures,
+    likes::support::send_like,
     reports::support::create_report,
     staff::console::Console,
     support::{TestServer, TestUser, socket::TestSocket, wait_until},
@@ -132,15 +133,24 @@ async fn message_bodies_are_erased_30_days_after_deletion(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn deletion_revokes_the_session_and_hides_the_user(pool: PgPool) {
-    let server = start_server_with_fixtures(&pool).await;
-    let (user, friend) = create_user_with_history(&server).await;
+async fn deletion_revokes_the_session(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let user = server.create_user().await;
     let mut socket = TestSocket::connect(&user).await;
 
     user.delete("/me").await.expect_success();
 
     socket.expect_close(4401).await;
     user.get("/me").await.expect_error(401, "unauthenticated");
+}
+
+#[sqlx::test(migrations = false)]
+async fn deletion_hides_the_user_from_a_friend(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    let (user, friend) = create_user_with_history(&server).await;
+
+    user.delete("/me").await.expect_success();
+
     friend
         .get(&format!("/users/{}", user.id))
         .await
@@ -204,4 +214,17 @@ async fn two_friends_can_delete_their_accounts_concurrently(pool: PgPool) {
     let (first, second) = tokio::join!(user.delete("/me"), friend.delete("/me"));
 
     assert_eq!((first.status, second.status), (204, 204));
+}
+
+#[sqlx::test(migrations = false)]
+async fn deletion_refreshes_the_recipient_of_a_pending_like(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let sender = server.create_user_with(json!({"like_balance": 1})).await;
+    let recipient = server.create_user().await;
+    send_like(&sender, &recipient).await.expect_success();
+    let mut socket = TestSocket::connect(&recipient).await;
+
+    sender.delete("/me").await.expect_success();
+
+    socket.expect_state_change("users").await;
 }

@@ -1,5 +1,6 @@
 mod deletion;
 mod export;
+mod races;
 
 use serde_json::json;
 

@@ -10,7 +10,7 @@ use crate::support::{ApiResponse, TestServer, find_code, wait_until};
 const EMAIL: &str = "mio@example.jp";
 const PASSWORD: &str = "外野で歌う 2027";
 
-/// Waits out the resend interval, requests a code and reads it from the mail.
+/// Advances the clock by the resend interval, requests a code and reads it from the mail.
 async fn receive_code(server: &TestServer, email: &str) -> String {
     let list_codes = || -> Vec<String> {
         let mails = server.mail.list_mail(Some(email));

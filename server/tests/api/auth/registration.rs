@@ -124,3 +124,17 @@ async fn malformed_json_returns_400(pool: PgPool) {
         .await
         .expect_error(400, "malformed_request");
 }
+
+#[sqlx::test(migrations = false)]
+async fn address_of_a_suspended_and_deleted_user_cannot_register_again(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let user = server.create_user().await;
+    server.suspend_user(&user).await;
+    user.delete("/me").await.expect_success();
+
+    let code = receive_code(&server, &user.email).await;
+
+    register_user(&server, &user.email, &code)
+        .await
+        .expect_error(403, "account_suspended");
+}

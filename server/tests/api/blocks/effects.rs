@@ -60,20 +60,24 @@ async fn block_concurrent_with_a_like_back_leaves_no_friendship(pool: PgPool) {
 }
 
 #[sqlx::test(migrations = false)]
-async fn block_refreshes_the_blocked_user_and_refuses_socket_messages(pool: PgPool) {
+async fn block_refreshes_the_blocked_users_conversations(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let chat = create_chat(&server).await;
     let mut socket = TestSocket::connect(&chat.opener).await;
 
     block_user(&chat.recipient, &chat.opener).await;
 
-    let event = socket.receive_frame_of_type("state.changed").await;
-    assert!(
-        event["resources"]
-            .as_array()
-            .unwrap()
-            .contains(&json!("conversations"))
-    );
+    socket.expect_state_change("conversations").await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn block_refuses_messages_on_an_open_socket(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let chat = create_chat(&server).await;
+    let mut socket = TestSocket::connect(&chat.opener).await;
+
+    block_user(&chat.recipient, &chat.opener).await;
+
     assert_eq!(
         socket.send_message(&chat.id, "返事して").await["code"],
         "not_found"

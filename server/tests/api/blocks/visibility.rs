@@ -1,4 +1,4 @@
-//! After a block, each user is absent for the other from every list, count and fetch.
+//! A blocked, suspended or deleted user is absent from every list, count and fetch.
 
 use serde_json::{Value, json};
 use sqlx::PgPool;
@@ -10,6 +10,7 @@ use crate::{
     likes::support::send_like,
     membership::support::purchase_plan,
     recruitments::support::{apply_to, create_recruitment, post_application},
+    staff::console::Console,
     support::{TestServer, TestUser},
     timeline::support::{create_comment, create_post},
 };
@@ -23,7 +24,7 @@ struct Participant {
 }
 
 struct Scenario {
-    _server: TestServer,
+    server: TestServer,
     first: Participant,
     second: Participant,
     conversation_id: String,
@@ -47,7 +48,7 @@ impl Scenario {
         }
         send_like(&first.user, &second.user).await.expect_success();
         Self {
-            _server: server,
+            server,
             first,
             second,
             conversation_id,
@@ -59,33 +60,54 @@ impl Scenario {
         [(&self.first, &self.second), (&self.second, &self.first)]
     }
 
-    /// Each list that shows `other` to `viewer`, with whether it does.
+    /// The results of `check_lists_of` in both directions.
     async fn check_lists(&self) -> Vec<(String, bool)> {
+        let mut results = self
+            .check_lists_of(&self.first, &self.second, "/likes/sent")
+            .await;
+        results.extend(
+            self.check_lists_of(&self.second, &self.first, "/likes/received")
+                .await,
+        );
+        results
+    }
+
+    /// Each list in which `viewer` can find `other`, with whether it holds `other`.
+    async fn check_lists_of(
+        &self,
+        viewer: &Participant,
+        other: &Participant,
+        likes_path: &str,
+    ) -> Vec<(String, bool)> {
         let mut results = Vec::new();
-        for ((viewer, other), likes_path) in self
-            .list_directions()
-            .into_iter()
-            .zip(["/likes/sent", "/likes/received"])
-        {
-            for path in [
-                "/users",
-                "/users/search?club_ids=2",
-                "/users?favourite_player=山田",
-                likes_path,
-                "/conversations",
-                "/posts",
-                &format!("{}/comments", self.shared_post_path),
-                &format!("{}/attendees", viewer.plan_path),
-                &format!("/fixtures/{FIXTURE_ID}/attendees"),
-                "/recruitments",
-                "/me/recruitments?role=applicant",
-                &format!("{}/applications", viewer.recruitment_path),
-            ] {
-                let items = Value::from(viewer.user.list_items(path).await).to_string();
-                results.push((path.to_owned(), items.contains(&other.user.id.to_string())));
-            }
+        for path in [
+            "/users",
+            "/users/search?club_ids=2",
+            "/users?favourite_player=山田",
+            likes_path,
+            "/conversations",
+            "/posts",
+            &format!("{}/comments", self.shared_post_path),
+            &format!("{}/attendees", viewer.plan_path),
+            &format!("/fixtures/{FIXTURE_ID}/attendees"),
+            "/recruitments",
+            "/me/recruitments?role=applicant",
+            &format!("{}/applications", viewer.recruitment_path),
+        ] {
+            let items = Value::from(viewer.user.list_items(path).await).to_string();
+            results.push((path.to_owned(), items.contains(&other.user.id.to_string())));
         }
         results
+    }
+
+    async fn expect_first_user_absent(&self) {
+        for (path, is_listed) in self
+            .check_lists_of(&self.second, &self.first, "/likes/received")
+            .await
+        {
+            assert!(!is_listed, "{path} must not list the first user");
+        }
+        assert_eq!(self.get_counts().await, json!([0, 0, 1, 0, 0]));
     }
 
     /// Unread messages, pending likes, comments, attendees and applicants, as `second` sees them.
@@ -194,4 +216,25 @@ async fn block_refuses_every_contact_without_a_charge(pool: PgPool) {
         assert_eq!(responses.map(|response| response.status), [404; 4]);
         assert_eq!(own.user.get_like_balance().await, expected_balance);
     }
+}
+
+#[sqlx::test(migrations = false)]
+async fn suspended_user_leaves_every_list_and_count(pool: PgPool) {
+    let scenario = Scenario::create(&pool).await;
+
+    Console::sign_in(&scenario.server)
+        .await
+        .suspend_user(scenario.first.user.id)
+        .await;
+
+    scenario.expect_first_user_absent().await;
+}
+
+#[sqlx::test(migrations = false)]
+async fn deleted_user_leaves_every_list_and_count(pool: PgPool) {
+    let scenario = Scenario::create(&pool).await;
+
+    scenario.first.user.delete("/me").await.expect_success();
+
+    scenario.expect_first_user_absent().await;
 }

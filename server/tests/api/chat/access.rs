@@ -3,10 +3,13 @@ use serde_json::json;
 use sqlx::PgPool;
 use tonaseki::chat::set_message_hidden;
 
-use super::support::*;
+use super::support::{
+    create_chat, get_conversation, get_unread_count, list_message_bodies, post_message,
+    request_conversation, request_message,
+};
 use crate::{
     blocks::support::block_user,
-    support::{TestServer, TestUser, socket::TestSocket},
+    support::{TestServer, TestUser, get_id, socket::TestSocket},
 };
 
 async fn expect_no_access(user: &TestUser, conversation_id: &str) {
@@ -88,7 +91,7 @@ async fn suspension_removes_the_conversation_for_the_partner(pool: PgPool) {
     let chat = create_chat(&server).await;
     post_message(&chat.opener, &chat.id, "hello").await;
 
-    suspend_user(&server, &chat.opener).await;
+    server.suspend_user(&chat.opener).await;
 
     expect_no_access(&chat.recipient, &chat.id).await;
 }
@@ -100,7 +103,7 @@ async fn hidden_message_loses_its_body_live_and_in_history(pool: PgPool) {
     let ack = post_message(&chat.opener, &chat.id, "abusive").await;
     let mut socket = TestSocket::connect(&chat.recipient).await;
 
-    let message_id = ack["id"].as_str().unwrap().parse().unwrap();
+    let message_id = get_id(&ack);
     set_message_hidden(&mut pool.acquire().await.unwrap(), message_id, true)
         .await
         .unwrap();

@@ -8,7 +8,9 @@ use tonaseki::{
 };
 use uuid::Uuid;
 
-use super::support::*;
+use super::support::{
+    TestChat, create_chat, get_conversation, get_unread_count, post_message, request_message,
+};
 use crate::support::{TestServer, TestUser};
 
 fn build_message(chat: &TestChat, sender: &TestUser, body: &str) -> NewMessage {
@@ -81,7 +83,7 @@ async fn duplicate_within_a_batch_leaves_no_gap(pool: PgPool) {
 async fn refusals_do_not_affect_the_rest_of_a_batch(pool: PgPool) {
     let server = TestServer::start(&pool).await;
     let (chat, suspended_chat) = (create_chat(&server).await, create_chat(&server).await);
-    suspend_user(&server, &suspended_chat.opener).await;
+    server.suspend_user(&suspended_chat.opener).await;
     let messages = [
         build_message(&chat, &suspended_chat.recipient, "not a participant"),
         build_message(&suspended_chat, &suspended_chat.opener, "suspended"),

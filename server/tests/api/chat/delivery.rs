@@ -5,7 +5,10 @@ use rand::{Rng, SeedableRng, rngs::StdRng};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::support::*;
+use super::support::{
+    create_chat, create_second_session, get_conversation, get_unread_count, list_message_bodies,
+    post_message,
+};
 use crate::support::{
     TestServer,
     socket::{TestSocket, build_send_frame},

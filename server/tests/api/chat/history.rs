@@ -2,7 +2,9 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
-use super::support::*;
+use super::support::{
+    TestChat, create_chat, list_message_bodies, open_conversation, post_message, request_message,
+};
 use crate::support::TestServer;
 
 async fn create_chat_with_60_messages(server: &TestServer) -> TestChat {

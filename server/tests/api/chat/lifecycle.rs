@@ -3,7 +3,7 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::support::*;
+use super::support::{create_chat, create_second_session, post_message};
 use crate::support::{TestServer, socket::TestSocket, wait_until};
 
 #[sqlx::test(migrations = false)]
@@ -35,7 +35,7 @@ async fn suspension_closes_the_socket_on_another_instance(pool: PgPool) {
     let user = first_server.create_user().await;
     let mut socket = TestSocket::connect(&user).await;
 
-    suspend_user(&second_server, &user).await;
+    second_server.suspend_user(&user).await;
 
     socket.expect_close(4403).await;
     assert_eq!(TestSocket::try_connect(&user).await.err(), Some(403));

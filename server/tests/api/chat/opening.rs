@@ -2,7 +2,10 @@ use futures_util::future::join_all;
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::support::*;
+use super::support::{
+    create_chat, list_message_bodies, open_conversation, post_message, request_conversation,
+    request_message,
+};
 use crate::{likes::support::make_friends, support::TestServer};
 
 #[sqlx::test(migrations = false)]

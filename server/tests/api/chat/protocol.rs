@@ -5,7 +5,7 @@ use serde_json::json;
 use sqlx::PgPool;
 use tonaseki::infrastructure::events::MAX_SOCKETS_PER_USER;
 
-use super::support::*;
+use super::support::create_chat;
 use crate::support::{
     TestServer,
     socket::{TestSocket, build_send_frame},

@@ -1,7 +1,9 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::support::*;
+use super::support::{
+    TestChat, create_chat, get_conversation, get_unread_count, mark_read, post_message,
+};
 use crate::support::{TestServer, socket::TestSocket};
 
 async fn create_chat_with_3_messages(server: &TestServer) -> TestChat {

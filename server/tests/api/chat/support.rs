@@ -101,10 +101,3 @@ pub async fn create_second_session(server: &TestServer, user: &TestUser) -> Test
         ..user.clone()
     }
 }
-
-pub async fn suspend_user(server: &TestServer, user: &TestUser) {
-    let mut connection = server.app.pool.acquire().await.unwrap();
-    tonaseki::auth::suspend_user(&mut connection, user.id, "spam")
-        .await
-        .unwrap();
-}

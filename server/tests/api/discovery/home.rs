@@ -1,7 +1,6 @@
 use chrono::TimeDelta;
 use serde_json::json;
 use sqlx::PgPool;
-use tonaseki::auth;
 
 use crate::{blocks::support::insert_block, support::TestServer};
 
@@ -103,9 +102,7 @@ async fn home_omits_blocked_and_suspended_users(pool: PgPool) {
     insert_block(&pool, &viewer, &server.create_user().await).await;
     insert_block(&pool, &server.create_user().await, &viewer).await;
     let (suspended, visible) = (server.create_user().await, server.create_user().await);
-    auth::suspend_user(&mut pool.acquire().await.unwrap(), suspended.id, "spam")
-        .await
-        .unwrap();
+    server.suspend_user(&suspended).await;
 
     assert_eq!(viewer.list_user_ids("/users").await, [visible.id]);
 }

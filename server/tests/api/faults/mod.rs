@@ -1,4 +1,4 @@
-//! Long tests that break things on purpose. `npm run test:faults` runs them.
+//! Long-running fault injection tests. `npm run test:faults` runs them.
 
 mod killed_instance;
 mod outages;

@@ -1,4 +1,4 @@
-//! A seeded property test: random concurrent actions keep the money and capacity invariants.
+//! A seeded property test: random concurrent actions keep the balance and capacity invariants.
 
 use futures_util::future::join_all;
 use rand::{Rng, SeedableRng, rngs::StdRng};

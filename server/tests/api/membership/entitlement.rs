@@ -1,7 +1,9 @@
 use serde_json::json;
 use sqlx::PgPool;
 
-use super::support::*;
+use super::support::{
+    get_membership, purchase_plan, reduce_balance_to, run_jobs_at, send_store_event,
+};
 use crate::support::{TestServer, TestUser, parse_time};
 
 /// Opens a conversation with a new user and returns the likes charged.

@@ -1,6 +1,8 @@
 use sqlx::PgPool;
 
-use super::support::*;
+use super::support::{
+    list_deltas, purchase_plan, reduce_balance_to, run_jobs_at, send_store_event, sum_granted_likes,
+};
 use crate::support::{TestServer, parse_time};
 
 #[sqlx::test(migrations = false)]

@@ -7,7 +7,7 @@ use tonaseki_dev::fake_store::{
     simulation::{StoreEvent, build_notification, build_purchase},
 };
 
-use super::support::*;
+use super::support::{get_membership, submit_token};
 use crate::support::{TestServer, TestUser};
 
 async fn start_with_purchase(pool: &PgPool) -> (TestServer, TestUser, StoreTransaction) {

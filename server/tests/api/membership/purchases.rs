@@ -5,7 +5,10 @@ use tonaseki::membership::{MembershipPlan, StoreTransaction};
 use tonaseki_dev::fake_store::{encode_token, simulation::build_purchase};
 use uuid::Uuid;
 
-use super::support::*;
+use super::support::{
+    create_purchase_token, get_membership, purchase_plan, restore_purchase, run_jobs_at,
+    send_store_event, submit_token, sum_granted_likes,
+};
 use crate::support::TestServer;
 
 #[sqlx::test(migrations = false)]

@@ -18,14 +18,14 @@ use crate::{
 const MESSAGE_BODY: &str = "meet-at-gate-22";
 
 /// The values that registering, uploading a photo and chatting produced.
-struct Journey {
+struct Scenario {
     user: TestUser,
     code: String,
     photo_url: String,
     received_body: String,
 }
 
-async fn run_journey(deployment: &Deployment, instance: &Instance) -> Journey {
+async fn run_scenario(deployment: &Deployment, instance: &Instance) -> Scenario {
     let email = generate_address("mio");
     instance
         .client
@@ -59,7 +59,7 @@ async fn run_journey(deployment: &Deployment, instance: &Instance) -> Journey {
         .send_message(&conversation_id, MESSAGE_BODY)
         .await;
     let message = user_socket.receive_frame_of_type("message.new").await;
-    Journey {
+    Scenario {
         user,
         code,
         photo_url: photo["url"].as_str().unwrap().to_owned(),
@@ -73,14 +73,14 @@ async fn release_completes_registration_photo_upload_and_chat(pool: PgPool) {
     let deployment = Deployment::create(&pool).await;
     let instance = deployment.start_instance().await;
 
-    let journey = run_journey(&deployment, &instance).await;
+    let scenario = run_scenario(&deployment, &instance).await;
 
     instance
         .client
-        .get(&journey.photo_url)
+        .get(&scenario.photo_url)
         .await
         .expect_success();
-    assert_eq!(journey.received_body, MESSAGE_BODY);
+    assert_eq!(scenario.received_body, MESSAGE_BODY);
 }
 
 #[sqlx::test(migrations = false)]
@@ -88,16 +88,16 @@ async fn release_completes_registration_photo_upload_and_chat(pool: PgPool) {
 async fn logs_hold_no_token_code_address_or_message_text(pool: PgPool) {
     let deployment = Deployment::create(&pool).await;
     let instance = deployment.start_instance().await;
-    let journey = run_journey(&deployment, &instance).await;
+    let scenario = run_scenario(&deployment, &instance).await;
 
     let log = instance.read_log();
 
     assert!(log.contains("/auth/register"));
     // Word boundaries keep the code from matching inside a request id; a dot precedes microseconds.
-    let code_pattern = regex::Regex::new(&format!(r"[^.\w]{}\b", journey.code)).unwrap();
+    let code_pattern = regex::Regex::new(&format!(r"[^.\w]{}\b", scenario.code)).unwrap();
     assert!(!code_pattern.is_match(&log));
-    let token = journey.user.token.as_deref().unwrap();
-    for secret in [token, &journey.user.email, TEST_PASSWORD, MESSAGE_BODY] {
+    let token = scenario.user.token.as_deref().unwrap();
+    for secret in [token, &scenario.user.email, TEST_PASSWORD, MESSAGE_BODY] {
         assert!(!log.contains(secret), "log contains {secret}");
     }
 }

@@ -102,3 +102,18 @@ async fn status_changes_are_undone_newest_first(pool: PgPool) {
         assert_eq!(get_status(&user).await, expected_status);
     }
 }
+
+#[sqlx::test(migrations = false)]
+async fn suspension_and_its_undo_refresh_a_connected_partner(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let chat = create_chat(&server).await;
+    post_message(&chat.opener, &chat.id, "未読のメッセージ").await;
+    let mut socket = TestSocket::connect(&chat.recipient).await;
+    let console = Console::sign_in(&server).await;
+
+    console.suspend_user(chat.opener.id).await;
+    socket.expect_state_change("users").await;
+
+    console.undo(1).await;
+    socket.expect_state_change("users").await;
+}

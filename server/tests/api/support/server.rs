@@ -5,6 +5,7 @@ use sqlx::PgPool;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
 use tonaseki::{
+    auth,
     infrastructure::{database::connect_pool, jobs::run_scheduled_jobs},
     server::run_server,
 };
@@ -70,6 +71,14 @@ impl TestServer {
             email: login.email,
             client: self.client.with_token(&login.token),
         }
+    }
+
+    /// Changes only the status: no audit entry, mail or event for other users.
+    pub async fn suspend_user(&self, user: &TestUser) {
+        let mut connection = self.app.pool.acquire().await.unwrap();
+        auth::suspend_user(&mut connection, user.id, "spam")
+            .await
+            .unwrap();
     }
 
     pub fn count_stored_objects(&self) -> usize {

@@ -64,6 +64,20 @@ impl TestSocket {
         self.receive_matching_frame(&[frame_type]).await
     }
 
+    /// Skips frames until a `state.changed` names `resource`.
+    pub async fn expect_state_change(&mut self, resource: &str) {
+        loop {
+            let frame = self.receive_frame_of_type("state.changed").await;
+            if frame["resources"]
+                .as_array()
+                .unwrap()
+                .contains(&json!(resource))
+            {
+                return;
+            }
+        }
+    }
+
     pub async fn receive_frame(&mut self) -> Value {
         loop {
             match self.receive_raw().await {
