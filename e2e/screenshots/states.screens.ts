@@ -1,0 +1,81 @@
+import type {Page} from '@playwright/test';
+import {captureScreen, expect, navigateTo, test} from '../support';
+import {listDataRoutes, type Route} from '../support/routes';
+
+/** The app needs these paths to stay signed in and online. */
+const SESSION_PATHS = ['/me', '/health'];
+
+const EMPTY_ROUTES: Record<string, Route> = {
+  'likes-sent': ['Likes', {section: 'sent'}],
+  'player-fans': ['PlayerFans', {playerName: '背番号999'}],
+  'recruitments-mine': ['MyRecruitments'],
+  'ended-chats': ['EndedChats'],
+};
+
+function createDataUrlFilter(apiUrl: string): (url: URL) => boolean {
+  return url => url.origin === apiUrl && !SESSION_PATHS.includes(url.pathname);
+}
+
+async function captureRoutes(
+  page: Page,
+  routes: Record<string, Route>,
+  state: 'loading' | 'error' | 'offline' | 'empty',
+): Promise<void> {
+  for (const [name, route] of Object.entries(routes)) {
+    await navigateTo(page, 'Home');
+    await navigateTo(page, ...route);
+    if (state !== 'loading') {
+      await expect(
+        page.getByRole('progressbar', {name: '読み込み中'}),
+      ).toHaveCount(0);
+    }
+    await captureScreen(page, `${name}-${state}`);
+  }
+}
+
+test('loading states', async ({demoUser, openApp, server}) => {
+  const routes = await listDataRoutes(demoUser);
+  const page = await openApp(demoUser);
+  await page.route(createDataUrlFilter(server.url), () => {});
+  await captureRoutes(page, routes, 'loading');
+});
+
+test('error states', async ({demoUser, openApp, server}) => {
+  const routes = await listDataRoutes(demoUser);
+  const page = await openApp(demoUser);
+  await page.route(createDataUrlFilter(server.url), route =>
+    route.fulfill({
+      status: 500,
+      headers: {'Access-Control-Allow-Origin': '*'},
+      json: {code: 'internal_error'},
+    }),
+  );
+  await captureRoutes(page, routes, 'error');
+});
+
+test('offline states', async ({demoUser, openApp, apiProxy}) => {
+  const routes = await listDataRoutes(demoUser);
+  const page = await openApp(demoUser, {apiUrl: apiProxy.url});
+  await page.getByTestId('user-card').first().waitFor();
+  apiProxy.disconnect();
+  await page.getByText('接続を待っています').waitFor();
+  await captureScreen(page, 'home-offline-cached');
+  await captureRoutes(page, routes, 'offline');
+});
+
+test('empty states', async ({createUser, openApp}) => {
+  const page = await openApp(await createUser());
+  await captureRoutes(page, EMPTY_ROUTES, 'empty');
+
+  await page.route(/\/(recruitments|ledger)(\?|$)/, route =>
+    route.fulfill({
+      headers: {'Access-Control-Allow-Origin': '*'},
+      json: {items: [], next_cursor: null},
+    }),
+  );
+  await captureRoutes(
+    page,
+    {recruitments: ['Games', {section: 'recruitments'}], wallet: ['Wallet']},
+    'empty',
+  );
+});
