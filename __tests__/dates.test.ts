@@ -16,7 +16,7 @@ it('changes the JST date at 15:00:00Z', () => {
 });
 
 it('formats a time in JST', () => {
-  expect(formatJstTime('2027-04-16T15:30:00Z')).toBe('00:30');
+  expect(formatJstTime('2027-04-16T15:30:00Z')).toBe('0:30');
 });
 
 it('adds days across a leap day', () => {
@@ -31,7 +31,7 @@ it('formats a date with its weekday in both languages', () => {
 it('includes the year of a date in another year', () => {
   expect(
     formatRelativeDate('2026-10-03', translateJapanese, '2027-04-17'),
-  ).toBe('2026年10月3日');
+  ).toBe('2026年10月3日(土)');
 });
 
 it.each([

@@ -1,5 +1,6 @@
 import openApi from '../server/openapi.json';
-import {en, ja} from '../src/i18n/resources';
+import en from '../translations/en.json';
+import ja from '../translations/ja.json';
 
 function flattenEntries(value: unknown, prefix = ''): [string, string][] {
   return typeof value === 'string'

@@ -46,12 +46,12 @@ test('two people register, find and like each other, and chat live', async ({
       .filter({hasText: '外野のみお'});
     await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 600);
     await card.click();
-    await pressButton(renPage, 'いいね（1つ使います）');
+    await pressButton(renPage, 'いいね（1個使います）');
   });
 
   await test.step('Mio sees the like arrive and likes back', async () => {
     await mioPage.getByRole('tab', {name: 'いいね、新着1件'}).click();
-    await pressButton(mioPage, 'お返し（1つ使います）');
+    await pressButton(mioPage, 'お返し（1個使います）');
   });
 
   await test.step('both open the free chat', async () => {

@@ -9,8 +9,8 @@ import {
   type TestUser,
 } from './support';
 
-const PAID_MESSAGE_BUTTON = 'メッセージ（3つ使います）';
-const LIKE_BUTTON = 'いいね（1つ使います）';
+const PAID_MESSAGE_BUTTON = 'メッセージ（3個使います）';
+const LIKE_BUTTON = 'いいね（1個使います）';
 
 async function getBalance(user: TestUser): Promise<number> {
   return (await user.api.get('/me')).like_balance;
@@ -54,7 +54,7 @@ test('acceptance check 2: with 2 likes, Message offers Membership and opens noth
   await pressButton(page, PAID_MESSAGE_BUTTON);
 
   await expect(
-    page.getByRole('dialog', {name: 'いいねが あと1つ 足りません'}),
+    page.getByRole('dialog', {name: 'いいねがあと1個足りません'}),
   ).toBeVisible();
   expect((await sender.api.get('/conversations')).items).toEqual([]);
   expect(await getBalance(sender)).toBe(2);
@@ -93,7 +93,7 @@ test('acceptance check 5: two fans like each other and message at no cost', asyn
 
   const renPage = await openApp(ren);
   await renPage.getByRole('tab', {name: 'いいね、新着1件'}).click();
-  await pressButton(renPage, 'お返し（1つ使います）');
+  await pressButton(renPage, 'お返し（1個使います）');
   await expect(renPage.getByText('みおさんとのトークは')).toBeVisible();
   await pressButton(renPage, 'メッセージを送る');
   await renPage.getByLabel('メッセージを入力').fill('よろしくお願いします');

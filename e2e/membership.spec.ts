@@ -59,7 +59,7 @@ test('acceptance check 6: a 3-month plan grants 30 at purchase and 30 once after
   await page.getByRole('radio', {name: /^3か月/}).click();
   await pressButton(page, BUY_LABEL);
   await expect(page.getByRole('dialog')).toContainText(
-    'いいねが30個 届きました',
+    'いいねが30個届きました',
   );
   await expect(page.getByRole('dialog')).toContainText('残りのいいね 30個');
   await pressButton(page, 'はじめる');

@@ -138,7 +138,7 @@ test('a chat with a deleted user can be reported anonymously', async ({
 
   await navigateTo(page, 'Settings');
   await pressButton(page, '終了したトークの通報');
-  await pressButton(page, /に始まったトーク/);
+  await pressButton(page, /からのトーク/);
   await page.getByRole('radio', {name: '嫌がらせ'}).click();
   await pressButton(page, '通報する');
 

@@ -75,8 +75,8 @@ it('starts a new date at midnight in Japan', async () => {
   const separators = screen.getAllByText(/^2020年/);
 
   expect(separators.map(({props}) => props.children).sort()).toEqual([
-    '2020年4月11日',
-    '2020年4月12日',
+    '2020年4月11日(土)',
+    '2020年4月12日(日)',
   ]);
 });
 

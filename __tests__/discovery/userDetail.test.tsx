@@ -64,11 +64,11 @@ it('sends the displayed cost and shows the new one after cost_changed', async ()
   });
 
   await userEvent.press(
-    await screen.findByRole('button', {name: 'メッセージ（1つ使います）'}),
+    await screen.findByRole('button', {name: 'メッセージ（1個使います）'}),
   );
 
   expect(
-    await screen.findByRole('button', {name: 'メッセージ（3つ使います）'}),
+    await screen.findByRole('button', {name: 'メッセージ（3個使います）'}),
   ).toBeOnTheScreen();
   expect(
     requests
@@ -106,7 +106,7 @@ it('does not offer Membership to a member whose balance is too low', async () =>
   await userEvent.press(await screen.findByRole('button', {name: /^いいね/}));
 
   expect(
-    await screen.findByText('いいねが あと1つ 足りません'),
+    await screen.findByText('いいねがあと1個足りません'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('メンバーシップを見る')).toBeNull();
 });

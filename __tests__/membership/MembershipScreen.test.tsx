@@ -127,6 +127,6 @@ it('shows a member the renewal date in JST and a link to the store', async () =>
 
   await pressButton(/Manage in the store/);
 
-  expect(screen.getByText('Apr 30, 2027')).toBeTruthy();
+  expect(screen.getByText('Fri, Apr 30, 2027')).toBeTruthy();
   expect(billing.openSubscriptionSettings).toHaveBeenCalled();
 });

@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, useWindowDimensions, View} from 'react-native';
 
-import {formatShortDate, type IsoDate} from '../utils/dates';
+import {formatShortDate, formatWeekday, type IsoDate} from '../utils/dates';
 import {Card} from './Card';
 import {ClubBadge} from './ClubBadge';
 import {LastSeen} from './LastSeen';
@@ -26,14 +26,22 @@ interface UserCardProps {
   action?: ReactNode;
 }
 
-/** The window width, at font scale 1, from which prefecture and fan level fit on one line. */
+/** The window width, at font scale 1, from which the tag, the name and the details each fit on one line. */
 const MIN_SINGLE_LINE_WIDTH = 385;
 
-function getCommonalityLabel(user: CardUser, t: TFunction): string | undefined {
+function getCommonalityLabel(
+  user: CardUser,
+  isNarrow: boolean,
+  t: TFunction,
+): string | undefined {
   if (user.shared_game) {
-    return t('components.sameGame', {
-      date: formatShortDate(user.shared_game.date),
-    });
+    const {date} = user.shared_game;
+    return isNarrow
+      ? t('components.sameGameShort')
+      : t('components.sameGame', {
+          date: formatShortDate(date),
+          weekday: formatWeekday(date, t),
+        });
   }
   return user.has_same_favourite_player
     ? t('components.samePlayer')
@@ -51,7 +59,7 @@ export function UserCard({
     useUserLabels(user);
   const {width, fontScale} = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
-  const tag = tagLabel ?? getCommonalityLabel(user, t);
+  const tag = tagLabel ?? getCommonalityLabel(user, isNarrow, t);
 
   return (
     <Card className="grow p-1.5">
@@ -88,13 +96,15 @@ export function UserCard({
             <Text weight="bold" numberOfLines={1} className="shrink">
               {user.nickname}
             </Text>
-            <Text variant="caption" color="text-muted" className="shrink-0">
-              {age}
-            </Text>
+            {!isNarrow && (
+              <Text variant="caption" color="text-muted" className="shrink-0">
+                {age}
+              </Text>
+            )}
           </View>
           <Text variant="caption" color="text-muted">
             {isNarrow
-              ? `${prefecture}\n${fanLevel}`
+              ? `${joinLabels(age, prefecture)}\n${fanLevel}`
               : joinLabels(prefecture, fanLevel)}
           </Text>
           <LastSeen band={user.last_seen} />

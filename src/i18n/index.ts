@@ -1,7 +1,8 @@
 import 'intl-pluralrules';
 import i18next from 'i18next';
 import {initReactI18next} from 'react-i18next';
-import {en, ja} from './resources';
+import en from '../../translations/en.json';
+import ja from '../../translations/ja.json';
 
 export const LANGUAGES = ['ja', 'en'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -77,7 +77,7 @@ export function formatDate(date: IsoDate, t: TFunction): string {
   return t('common.date.monthDay', getTemplateValues(date, t));
 }
 
-/** `2027年4月17日`, `Apr 17, 2027`. */
+/** `2027年4月17日(土)`, `Sat, Apr 17, 2027`. */
 export function formatFullDate(date: IsoDate, t: TFunction): string {
   return t('common.date.full', getTemplateValues(date, t));
 }
@@ -107,9 +107,9 @@ export function formatRelativeDate(
   }
 }
 
-/** `18:05`, in JST. */
+/** `9:05`, `18:05`, in JST. */
 export function formatJstTime(instant: Instant): string {
-  return toJstIsoString(instant).slice(11, 16);
+  return toJstIsoString(instant).slice(11, 16).replace(/^0/, '');
 }
 
 /** `たった今`, `5分前`, `3時間前`, `2日前`; after a week, the date. */

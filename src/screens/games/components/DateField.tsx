@@ -2,12 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PickerField} from '../../../components/PickerField';
 import {useServices} from '../../../services/appServices';
-import {
-  formatFullDate,
-  formatWeekday,
-  getJstToday,
-  type IsoDate,
-} from '../../../utils/dates';
+import {formatFullDate, getJstToday, type IsoDate} from '../../../utils/dates';
 import {getLastSelectableDate} from '../../../validation/game';
 
 interface DateFieldProps {
@@ -30,10 +25,7 @@ export function DateField({
       <PickerField
         label={t('games.picker.date')}
         icon="calendar"
-        valueLabel={t('games.picker.dateValue', {
-          date: formatFullDate(value, t),
-          weekday: formatWeekday(value, t),
-        })}
+        valueLabel={formatFullDate(value, t)}
         error={error}
         onPress={() => setIsOpen(true)}
       />
