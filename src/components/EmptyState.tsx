@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {Illustration, type IllustrationName} from './artwork/Illustration';
 import {Button, type ButtonProps} from './Button';
 import {Text} from './Text';
+import {useWindowClass} from './useWindowClass';
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -15,9 +16,6 @@ interface EmptyStateProps {
   isCompact?: boolean;
 }
 
-/** In a shorter window, the regular layout would put the action behind the tab bar. */
-const MIN_REGULAR_HEIGHT = 700;
-
 export function EmptyState({
   illustration,
   title,
@@ -25,8 +23,8 @@ export function EmptyState({
   action,
   isCompact = false,
 }: EmptyStateProps): ReactElement {
-  const isSmall =
-    useWindowDimensions().height < MIN_REGULAR_HEIGHT || isCompact;
+  // In a short window, the regular layout would put the action behind the tab bar.
+  const isSmall = useWindowClass().isShort || isCompact;
 
   return (
     <View

@@ -5,11 +5,12 @@ import {Icon, type IconName} from './Icon';
 import {IconCircle} from './IconCircle';
 import {Text} from './Text';
 import type {Tone} from './theme/tones';
+import {useWindowClass} from './useWindowClass';
 
 export interface ListRowProps {
   title: string;
   description?: string;
-  /** The current setting, shown before the chevron. */
+  /** The current setting, shown before the chevron, or below `title` in a narrow window. */
   value?: string;
   icon?: IconName;
   /** Colours `icon`; `danger` also colours `title`. */
@@ -34,6 +35,16 @@ export function ListRow({
   onPress,
   isDisabled = false,
 }: ListRowProps): ReactElement {
+  const {isNarrow} = useWindowClass();
+  const valueText = value !== undefined && (
+    <Text
+      variant="label"
+      weight="regular"
+      color="text-muted"
+      className={isNarrow ? '' : 'max-w-[45%] text-right'}>
+      {value}
+    </Text>
+  );
   const content = (
     <>
       {leading}
@@ -42,21 +53,14 @@ export function ListRow({
         <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>
+        {isNarrow && valueText}
         {description !== undefined && (
           <Text variant="caption" color="text-muted">
             {description}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text
-          variant="label"
-          weight="regular"
-          color="text-muted"
-          className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      )}
+      {!isNarrow && valueText}
       {trailing === undefined && onPress ? (
         <Icon name="forward" size={16} color="text-muted" />
       ) : (

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import {BottomFade} from './BottomFade';
 import {CountBadge} from './CountBadge';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -110,26 +111,29 @@ export function TabBar({
   }
 
   return (
-    <View
-      role="tablist"
-      className="absolute inset-x-4 flex-row items-center rounded-full border border-border bg-surface px-[7px]"
-      style={[FLOATING_SHADOW, {bottom, height: TAB_BAR_HEIGHT}]}>
-      {state.routes.map((route, index) => {
-        const {title = route.name, tabBarBadge = 0} =
-          descriptors[route.key].options;
+    <>
+      <BottomFade style={{bottom: 0, height: bottom + TAB_BAR_HEIGHT}} />
+      <View
+        role="tablist"
+        className="absolute inset-x-4 flex-row items-center rounded-full border border-border bg-surface px-[7px]"
+        style={[FLOATING_SHADOW, {bottom, height: TAB_BAR_HEIGHT}]}>
+        {state.routes.map((route, index) => {
+          const {title = route.name, tabBarBadge = 0} =
+            descriptors[route.key].options;
 
-        return (
-          <Tab
-            key={route.key}
-            label={title}
-            icon={icons[route.name]}
-            badgeCount={Number(tabBarBadge)}
-            isSelected={index === state.index}
-            onPress={() => selectTab(index)}
-          />
-        );
-      })}
-    </View>
+          return (
+            <Tab
+              key={route.key}
+              label={title}
+              icon={icons[route.name]}
+              badgeCount={Number(tabBarBadge)}
+              isSelected={index === state.index}
+              onPress={() => selectTab(index)}
+            />
+          );
+        })}
+      </View>
+    </>
   );
 }
 

@@ -9,6 +9,8 @@ import {Glow} from './Glow';
 import {Text} from './Text';
 import {useThemeColors} from './theme/ThemeProvider';
 import {COMPACT_FONT_SCALE} from './theme/typography';
+import {WEEKEND_COLORS} from './theme/weekendColors';
+import {useWindowClass} from './useWindowClass';
 
 interface TicketStubProps {
   date: IsoDate;
@@ -19,10 +21,14 @@ interface TicketStubProps {
 export function TicketStub({date, clubId}: TicketStubProps): ReactElement {
   const {t} = useTranslation();
   const colors = useThemeColors();
-  const {month, day} = getDateParts(date);
+  const {isNarrow} = useWindowClass();
+  const {month, day, weekdayIndex} = getDateParts(date);
 
   return (
-    <View className="w-[72px] items-center justify-center py-3">
+    <View
+      className={`items-center justify-center py-3 ${
+        isNarrow ? 'w-14' : 'w-[72px]'
+      }`}>
       {clubId ? (
         <ClubTint clubId={clubId} />
       ) : (
@@ -37,7 +43,10 @@ export function TicketStub({date, clubId}: TicketStubProps): ReactElement {
         className="-my-0.5">
         {day}
       </Text>
-      <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <Text
+        variant="label"
+        color={WEEKEND_COLORS[weekdayIndex]}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {formatWeekday(date, t)}
       </Text>
       <View aria-hidden className="absolute inset-y-0 -right-px w-0.5">

@@ -1,23 +1,21 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {Button} from '../../../components/Button';
 import {useIsOnline} from '../../../components/useIsOnline';
+import {useWindowClass} from '../../../components/useWindowClass';
 import {useOpenConversation} from '../../../hooks/chat/useOpenConversation';
 import type {UserDetail} from '../../../hooks/discovery/useUserDetail';
 import {showErrorToast} from '../../../hooks/showErrorToast';
 import {hasErrorCode} from '../../../services/api/ApiError';
 import {LowBalanceSheet} from '../../wallet/components/LowBalanceSheet';
 
-/** Below this window width, the icon would push the like button to a second row. */
-const MIN_WIDTH_FOR_ICON = 360;
-
 export function MessageButton({user}: {user: UserDetail}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const {width} = useWindowDimensions();
+  // In a narrow window, the icon would push the like button to a second row.
+  const hasIcon = !useWindowClass().isNarrow;
   const openConversation = useOpenConversation();
   const [isBalanceLow, setIsBalanceLow] = useState(false);
   const {conversation_id: conversationId, message_cost: cost} = user;
@@ -51,7 +49,7 @@ export function MessageButton({user}: {user: UserDetail}): ReactElement {
           cost > 0 ? t('likes.actionWithCost', {label, cost}) : label
         }
         variant={user.is_friend ? 'accent' : 'muted'}
-        icon={width >= MIN_WIDTH_FOR_ICON ? 'mail' : undefined}
+        icon={hasIcon ? 'mail' : undefined}
         cost={cost > 0 ? cost : undefined}
         isPending={openConversation.isPending}
         isDisabled={!conversationId && !(isOnline && user.can_message)}

@@ -3,15 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {OfflineBanner} from '../../../components/OfflineBanner';
 import {Text} from '../../../components/Text';
+import {useWindowClass} from '../../../components/useWindowClass';
 import type {UserDetail} from '../../../hooks/discovery/useUserDetail';
 import {LikeButton} from '../../likes/components/LikeButton';
 import {MessageButton} from './MessageButton';
 
 type HintKey = 'friends' | 'likeBack' | 'restricted';
 
-function getHintKey(user: UserDetail): HintKey | null {
+function getHintKey(user: UserDetail, isShortWindow: boolean): HintKey | null {
   if (user.is_friend) {
-    return 'friends';
+    return isShortWindow ? null : 'friends';
   }
   if (user.has_liked_me) {
     return 'likeBack';
@@ -21,7 +22,7 @@ function getHintKey(user: UserDetail): HintKey | null {
 
 export function ProfileActions({user}: {user: UserDetail}): ReactElement {
   const {t} = useTranslation();
-  const hintKey = getHintKey(user);
+  const hintKey = getHintKey(user, useWindowClass().isShort);
 
   return (
     <>

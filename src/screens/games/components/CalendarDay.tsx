@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Text} from '../../../components/Text';
+import {WEEKEND_COLORS} from '../../../components/theme/weekendColors';
 import type {ColorToken} from '../../../constants/colors';
 import {formatDate, getDateParts, type IsoDate} from '../../../utils/dates';
 
@@ -29,9 +30,11 @@ function getAppearance({date, today, isSelected, hasPlan}: CalendarDayProps): {
       ? {className: 'bg-accent-soft', color: 'accent-text'}
       : {className: 'bg-accent', color: 'on-accent'};
   }
+  const weekdayColor =
+    WEEKEND_COLORS[getDateParts(date).weekdayIndex] ?? 'text';
   return {
     className: 'bg-transparent',
-    color: date < today ? 'text-muted' : 'text',
+    color: date < today ? 'text-muted' : weekdayColor,
   };
 }
 
@@ -51,6 +54,7 @@ export function CalendarDay(props: CalendarDayProps): ReactElement {
   const {date, today, isSelected, hasPlan, hasClubGame, onPress} = props;
   const {t} = useTranslation();
   const {className, color} = getAppearance(props);
+  const isCircled = isSelected || hasPlan || date === today;
   const label = [
     formatDate(date, t),
     date === today && t('common.date.today'),
@@ -80,9 +84,9 @@ export function CalendarDay(props: CalendarDayProps): ReactElement {
       </View>
       {hasClubGame && (
         <View
-          className={`mt-0.5 h-[5px] w-[5px] rounded-full bg-text-muted ${
-            date < today ? 'opacity-50' : 'opacity-100'
-          }`}
+          className={`h-[5px] w-[5px] rounded-full bg-text-muted ${
+            isCircled ? 'mt-0.5' : '-mt-1'
+          } ${date < today ? 'opacity-50' : 'opacity-100'}`}
         />
       )}
     </Pressable>

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
+import {WEEKEND_COLORS} from '../../../components/theme/weekendColors';
 import {isClubGame, useMonthFixtures} from '../../../hooks/games/useFixtures';
 import {useMe} from '../../../hooks/session/useMe';
 import type {Schemas} from '../../../services/api/types';
@@ -88,16 +89,18 @@ export function MonthCalendar({
         />
       </View>
       <View aria-hidden className="flex-row pb-2">
-        {t('common.date.weekdays', {returnObjects: true}).map(weekday => (
-          <Text
-            key={weekday}
-            variant="caption"
-            color="text-muted"
-            maxFontSizeMultiplier={1.4}
-            className="flex-1 text-center">
-            {weekday}
-          </Text>
-        ))}
+        {t('common.date.weekdays', {returnObjects: true}).map(
+          (weekday, weekdayIndex) => (
+            <Text
+              key={weekday}
+              variant="caption"
+              color={WEEKEND_COLORS[weekdayIndex] ?? 'text-muted'}
+              maxFontSizeMultiplier={1.4}
+              className="flex-1 text-center">
+              {weekday}
+            </Text>
+          ),
+        )}
       </View>
       {listMonthWeeks(selectedDate).map((week, weekIndex) => (
         <View key={weekIndex} className="flex-row">

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Card} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
+import {useWindowClass} from '../../../components/useWindowClass';
 import {MemberLabel} from './MemberLabel';
 
 const BENEFITS = [
@@ -15,11 +16,17 @@ const BENEFITS = [
 
 export function BenefitsCard({isMember}: {isMember: boolean}): ReactElement {
   const {t} = useTranslation();
+  // In a short window, the full card would push the plans out of view.
+  const isCompact = useWindowClass().isShort;
 
   return (
-    <Card glow={isMember ? undefined : 'premium'} className="gap-3 p-5">
+    <Card
+      glow={isMember ? undefined : 'premium'}
+      className={isCompact ? 'gap-2 p-4' : 'gap-3 p-5'}>
       {!isMember && <MemberLabel />}
-      <Text role="heading" variant={isMember ? 'heading' : 'title'}>
+      <Text
+        role="heading"
+        variant={isMember || isCompact ? 'heading' : 'title'}>
         {t(
           isMember
             ? 'membership.benefits.memberTitle'
@@ -28,7 +35,7 @@ export function BenefitsCard({isMember}: {isMember: boolean}): ReactElement {
       </Text>
       {BENEFITS.map(({name, icon}) => (
         <View key={name} className="flex-row items-center gap-2.5">
-          <Icon name={icon} variant="Bold" size={18} color="premium" />
+          <Icon name={icon} size={18} color="premium" />
           <Text className="flex-1">{t(`membership.benefits.${name}`)}</Text>
         </View>
       ))}
