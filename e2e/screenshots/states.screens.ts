@@ -2,8 +2,8 @@ import type {Page} from '@playwright/test';
 import {captureScreen, expect, navigateTo, test} from '../support';
 import {listDataRoutes, type Route} from '../support/routes';
 
-/** The app needs these paths to stay signed in and online. */
-const SESSION_PATHS = ['/me', '/health'];
+/** The requests that keep the app signed in and online, and photos. */
+const UNINTERCEPTED_PATH_PATTERN = /^\/(me|health|photos\/.+)$/;
 
 const EMPTY_ROUTES: Record<string, Route> = {
   'likes-sent': ['Likes', {section: 'sent'}],
@@ -13,7 +13,8 @@ const EMPTY_ROUTES: Record<string, Route> = {
 };
 
 function createDataUrlFilter(apiUrl: string): (url: URL) => boolean {
-  return url => url.origin === apiUrl && !SESSION_PATHS.includes(url.pathname);
+  return url =>
+    url.origin === apiUrl && !UNINTERCEPTED_PATH_PATTERN.test(url.pathname);
 }
 
 async function captureRoutes(
@@ -32,6 +33,15 @@ async function captureRoutes(
     await captureScreen(page, `${name}-${state}`);
   }
 }
+
+test('code sign-in and password reset', async ({demoUser, openApp}) => {
+  const signedOutPage = await openApp(null);
+  const params = {email: demoUser.email};
+  await navigateTo(signedOutPage, 'CodeSignIn', params);
+  await captureScreen(signedOutPage, 'code-sign-in');
+  await navigateTo(signedOutPage, 'PasswordReset', params);
+  await captureScreen(signedOutPage, 'password-reset');
+});
 
 test('loading states', async ({demoUser, openApp, server}) => {
   const routes = await listDataRoutes(demoUser);
