@@ -21,6 +21,7 @@ async function listSignedInRoutes(user: TestUser): Promise<Route[]> {
     ['PostComposer'],
     ['PlanForm'],
     ['RecruitmentForm'],
+    ['Membership'],
     ['DetailedSearch'],
     ['Account'],
     ['EditProfile'],

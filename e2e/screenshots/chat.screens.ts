@@ -27,6 +27,7 @@ test('chat list and seeded room', async ({demoUser, openApp}) => {
   const {items} = await demoUser.api.get('/conversations');
   await navigateTo(page, 'ChatRoom', {conversationId: items[0].id});
   await expect(page.getByTestId('message-list')).toBeVisible();
+  await pressButton(page, 'わかりました');
   await captureScreen(page, 'chat-room');
 });
 

@@ -20,12 +20,15 @@ function createDataUrlFilter(apiUrl: string): (url: URL) => boolean {
 async function captureRoutes(
   page: Page,
   routes: Record<string, Route>,
-  state: 'loading' | 'error' | 'offline' | 'empty',
+  state: 'loading' | 'error' | 'offline-uncached' | 'empty',
 ): Promise<void> {
   for (const [name, route] of Object.entries(routes)) {
     await navigateTo(page, 'Home');
     await navigateTo(page, ...route);
-    if (state !== 'loading') {
+    if (state === 'error') {
+      await page.getByRole('button', {name: 'もう一度試す'}).first().waitFor();
+    }
+    if (state === 'empty') {
       await expect(
         page.getByRole('progressbar', {name: '読み込み中'}),
       ).toHaveCount(0);
@@ -69,8 +72,8 @@ test('offline states', async ({demoUser, openApp, apiProxy}) => {
   await page.getByTestId('user-card').first().waitFor();
   apiProxy.disconnect();
   await page.getByText('接続を待っています').waitFor();
-  await captureScreen(page, 'home-offline-cached');
-  await captureRoutes(page, routes, 'offline');
+  await captureScreen(page, 'home-offline');
+  await captureRoutes(page, routes, 'offline-uncached');
 });
 
 test('empty states', async ({createUser, openApp}) => {
