@@ -10,6 +10,7 @@ import {Tag} from './Tag';
 import {Text} from './Text';
 import {TicketStub} from './TicketStub';
 import {useLanguage} from './useLanguage';
+import {useWindowClass} from './useWindowClass';
 
 export interface TicketGame {
   /** `YYYY-MM-DD`. */
@@ -34,10 +35,15 @@ interface FixtureCardProps {
 }
 
 function ClubName({clubId}: {clubId: number}): ReactElement {
+  const {isNarrow} = useWindowClass();
+
   return (
     <View className="max-w-full flex-row items-center gap-1">
-      <ClubBadge clubId={clubId} size={26} />
-      <Text weight="bold" className="shrink">
+      <ClubBadge clubId={clubId} size={isNarrow ? 20 : 26} />
+      <Text
+        variant={isNarrow ? 'label' : 'body'}
+        weight="bold"
+        className="shrink">
         {useClub(clubId).shortName}
       </Text>
     </View>
@@ -63,16 +69,20 @@ export function FixtureCard({
   testID,
 }: FixtureCardProps): ReactElement {
   const {t} = useTranslation();
+  const {isNarrow} = useWindowClass();
   const venue = (useLanguage() === 'en' && game.venue_en) || game.venue;
   const {home_club_id: homeClubId, away_club_id: awayClubId} = game;
 
   return (
     <Card onPress={onPress} testID={testID} className="flex-row">
       <TicketStub date={game.date} clubId={homeClubId} />
-      <View className="flex-1 justify-center gap-2 py-3.5 pl-4 pr-3">
+      <View
+        className={`flex-1 justify-center gap-2 ${
+          isNarrow ? 'py-3 pl-3.5 pr-2.5' : 'py-3.5 pl-4 pr-3'
+        }`}>
         {homeClubId && awayClubId ? (
           <>
-            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
               <ClubName clubId={homeClubId} />
               <Text variant="caption" weight="semibold" color="text-muted">
                 {t('components.versus')}
