@@ -15,9 +15,10 @@ import {Text} from './Text';
 import {FLOATING_SHADOW} from './theme/shadows';
 import {useThemeColors} from './theme/ThemeProvider';
 import {TAB_BAR_HEIGHT, useBottomBarOffset} from './useBottomInset';
+import {useWindowClass} from './useWindowClass';
 
 const ICON_WIDTH = 44;
-const LABEL_WIDTH = 56;
+const LABEL_WIDTH = 64;
 
 interface TabProps {
   label: string;
@@ -97,6 +98,7 @@ export function TabBar({
   icons,
 }: TabBarProps): ReactElement {
   const bottom = useBottomBarOffset();
+  const {isNarrow} = useWindowClass();
 
   function selectTab(index: number): void {
     const route = state.routes[index];
@@ -115,7 +117,9 @@ export function TabBar({
       <BottomFade style={{bottom: 0, height: bottom + TAB_BAR_HEIGHT}} />
       <View
         role="tablist"
-        className="absolute inset-x-4 flex-row items-center rounded-full border border-border bg-surface px-[7px]"
+        className={`absolute flex-row items-center rounded-full border border-border bg-surface px-[7px] ${
+          isNarrow ? 'inset-x-2' : 'inset-x-4'
+        }`}
         style={[FLOATING_SHADOW, {bottom, height: TAB_BAR_HEIGHT}]}>
         {state.routes.map((route, index) => {
           const {title = route.name, tabBarBadge = 0} =
