@@ -25,7 +25,7 @@ interface AppProps {
 }
 
 export function App({apiUrl, services, children}: AppProps): ReactElement {
-  const isReady = useAppStartup(apiUrl, services.tokenStorage);
+  const isReady = useAppStartup(apiUrl, services);
   const theme = usePreferencesStore(state => state.theme);
 
   useEffect(() => services.setSystemTheme(theme), [services, theme]);

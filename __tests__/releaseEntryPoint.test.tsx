@@ -2,6 +2,7 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import {AppRegistry} from 'react-native';
 import {parseReleaseApiUrl} from '../src/services/api/config';
+import {clearCachedFiles} from '../src/services/native/clearCachedFiles';
 import {API_URL, createErrorResponse, createMe, mockApi} from './support';
 
 jest.mock('@react-native-community/datetimepicker', () => () => null);
@@ -10,6 +11,8 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
   deleteItemAsync: jest.fn(),
 }));
+
+jest.mock('../src/services/native/clearCachedFiles');
 
 let ReleaseApp;
 
@@ -58,6 +61,15 @@ it('deletes the token and returns to Welcome on a 401', async () => {
     await screen.findByText(/もう一度ログインしてください/),
   ).toBeOnTheScreen();
   expect(SecureStore.deleteItemAsync).toHaveBeenCalled();
+});
+
+it('clears cached photos and exports when the session ends', async () => {
+  clearCachedFiles.mockClear();
+
+  await signIn(() => createErrorResponse(401, {code: 'unauthenticated'}));
+  await screen.findByText(/もう一度ログインしてください/);
+
+  expect(clearCachedFiles).toHaveBeenCalledTimes(1);
 });
 
 it.each([undefined, '', 'http://api.tonaseki.example', 'https://'])(

@@ -12,6 +12,8 @@ import {API_URL, createMe, createServices, mockApi} from '../support';
 import {registerNativeStyles} from './nativeStyles';
 import {createSampleHandlers, SAMPLE_ID} from './sampleApi';
 
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+
 const REPORT_TARGET = {
   targetType: 'user',
   targetId: SAMPLE_ID,
@@ -63,7 +65,7 @@ afterEach(() => consoleSpies.forEach(spy => spy.mockRestore()));
 
 /** Starts the app with the release build's services, signed out when `me` is null. */
 async function startApp(me: ReturnType<typeof createMe> | null) {
-  const {tokenStorage} = createServices();
+  const {tokenStorage, clearCachedFiles} = createServices();
   mockApi({
     ...createSampleHandlers(),
     'GET /clubs': () => ({items: clubs}),
@@ -72,7 +74,12 @@ async function startApp(me: ReturnType<typeof createMe> | null) {
   if (me !== null) {
     await startSession({token: 'token-1', userId: me.user_id}, tokenStorage);
   }
-  render(<App apiUrl={API_URL} services={{...nativeServices, tokenStorage}} />);
+  render(
+    <App
+      apiUrl={API_URL}
+      services={{...nativeServices, tokenStorage, clearCachedFiles}}
+    />,
+  );
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 

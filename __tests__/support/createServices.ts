@@ -20,6 +20,7 @@ export function createServices(
     deviceSettings: {openSettings: jest.fn()},
     photoLibrary: {pickPhoto: async () => ({outcome: 'cancelled'})},
     shareJsonFile: jest.fn(),
+    clearCachedFiles: jest.fn(),
     setSystemTheme: jest.fn(),
     DatePicker: () => null,
     ...overrides,

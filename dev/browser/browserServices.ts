@@ -28,6 +28,8 @@ export const browserServices: AppServices = {
         : systemPhotoLibrary.pickPhoto(),
   },
   shareJsonFile: downloadJsonFile,
+  // A page cannot clear the browser's HTTP cache.
+  clearCachedFiles: async () => {},
   setSystemTheme: theme => {
     document.documentElement.style.colorScheme =
       theme === 'system' ? 'light dark' : theme;

@@ -44,6 +44,8 @@ export interface AppServices {
   photoLibrary: PhotoLibrary;
   /** Offers a JSON document to other apps as a file. */
   shareJsonFile: (fileName: string, json: string) => Promise<void>;
+  /** Deletes the photos and exports that a session left on the device. */
+  clearCachedFiles: () => Promise<void>;
   /** Applies the theme to system dialogs, menus and the share sheet. */
   setSystemTheme: (theme: ThemePreference) => void;
   DatePicker: ComponentType<DatePickerProps>;

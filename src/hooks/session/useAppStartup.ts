@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {ApiError} from '../../services/api/ApiError';
 import {configureApi} from '../../services/api/config';
-import type {TokenStorage} from '../../services/appServices';
+import type {AppServices, TokenStorage} from '../../services/appServices';
 import {
   confirmConnectivity,
   monitorConnectivity,
@@ -13,6 +13,7 @@ import {
   expireSession,
   getSessionToken,
   restoreSession,
+  useSessionStore,
 } from '../../store/session';
 import {invalidateRoots, QUERY_ROOTS} from '../queryKeys';
 
@@ -60,11 +61,21 @@ async function startApp(
 /** Connects the API client and restores stored state. Returns true when done. */
 export function useAppStartup(
   apiUrl: string,
-  tokenStorage: TokenStorage,
+  {tokenStorage, clearCachedFiles}: AppServices,
 ): boolean {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     void startApp(apiUrl, tokenStorage).then(() => setIsReady(true));
   }, [apiUrl, tokenStorage]);
+  useEffect(
+    () =>
+      useSessionStore.subscribe(({session}, previousState) => {
+        if (session === null && previousState.session !== null) {
+          void clearCachedFiles();
+        }
+      }),
+    [clearCachedFiles],
+  );
+
   return isReady;
 }

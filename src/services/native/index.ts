@@ -1,6 +1,7 @@
 import {Appearance, Linking} from 'react-native';
 import type {AppServices} from '../appServices';
 import {unavailablePushService} from '../push';
+import {clearCachedFiles} from './clearCachedFiles';
 import {secureTokenStorage} from './secureTokenStorage';
 import {shareJsonFile} from './shareJsonFile';
 import {SystemDatePicker} from './SystemDatePicker';
@@ -13,6 +14,7 @@ export const nativeServices: AppServices = {
   deviceSettings: {openSettings: () => Linking.openSettings()},
   photoLibrary: systemPhotoLibrary,
   shareJsonFile,
+  clearCachedFiles,
   setSystemTheme: theme =>
     Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   DatePicker: SystemDatePicker,
