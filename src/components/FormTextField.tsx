@@ -5,9 +5,9 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
 import {TextField, type TextFieldProps} from './TextField';
+import {useErrorText} from './useErrorText';
 
 interface FormTextFieldProps<Values extends FieldValues, Output>
   extends Omit<
@@ -24,9 +24,8 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
-  const {t} = useTranslation();
   const {field, fieldState} = useController({control, name});
-  const errorKey = fieldState.error?.message;
+  const error = useErrorText(fieldState.error, props.characterLimit);
 
   return (
     <TextField
@@ -34,10 +33,7 @@ export function FormTextField<Values extends FieldValues, Output>({
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={
-        errorKey &&
-        t(errorKey, {defaultValue: errorKey, limit: props.characterLimit})
-      }
+      error={error}
       {...props}
     />
   );

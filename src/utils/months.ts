@@ -1,6 +1,6 @@
 import {addDays, getDateParts, type IsoDate} from './dates';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 /** The first date of the month that is `monthOffset` months from `date`. */
 export function getMonthStart(date: IsoDate, monthOffset: number = 0): IsoDate {

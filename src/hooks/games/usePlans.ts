@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {showToast} from '../../components/showToast';
-import {hasErrorCode} from '../../services/api/ApiError';
+import {hasErrorCode, ignoreNotFound} from '../../services/api/ApiError';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {queryClient} from '../../store/queryClient';
@@ -94,18 +94,11 @@ export function useDeletePlan(): UseMutationResult<void, Error, string> {
   const {t} = useTranslation();
   return useMutation({
     mutationFn: async planId => {
-      try {
-        await unwrapResponse(
-          api.DELETE('/attendance-plans/{plan_id}', {
-            params: {path: {plan_id: planId}},
-          }),
-        );
-      } catch (error) {
-        // A retry after a lost response finds the plan already deleted.
-        if (!hasErrorCode(error, 'not_found')) {
-          throw error;
-        }
-      }
+      await api
+        .DELETE('/attendance-plans/{plan_id}', {
+          params: {path: {plan_id: planId}},
+        })
+        .catch(ignoreNotFound);
     },
     onSuccess: (_, planId) => {
       replaceCachedPlan(planId, []);

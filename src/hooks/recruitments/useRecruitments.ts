@@ -8,8 +8,9 @@ import type {Schemas} from '../../services/api/types';
 import {queryClient} from '../../store/queryClient';
 import type {IsoDate} from '../../utils/dates';
 import {countOpenApplications} from './recruitmentStatus';
+import {listCachedItems} from '../cachedPages';
 import {QUERY_ROOTS} from '../queryKeys';
-import {useCursorQuery, type CursorPages} from '../useCursorQuery';
+import {useCursorQuery} from '../useCursorQuery';
 
 type Recruitment = Schemas['Recruitment'];
 
@@ -74,13 +75,9 @@ function findCachedRecruitment(recruitmentId: string): Recruitment | undefined {
       queryKey: CONVERSATION_GAME_KEY,
     })
     .flatMap(([, recruitment]) => recruitment ?? []);
-  const fromLists = ['owner', 'applicant', 'open']
-    .flatMap(name =>
-      queryClient.getQueriesData<CursorPages<Recruitment>>({
-        queryKey: [...LIST_KEY, name],
-      }),
-    )
-    .flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? []);
+  const fromLists = ['owner', 'applicant', 'open'].flatMap(name =>
+    listCachedItems<Recruitment>([...LIST_KEY, name]),
+  );
   return [...fromConversations, ...fromLists].find(
     ({id}) => id === recruitmentId,
   );

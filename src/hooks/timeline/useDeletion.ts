@@ -1,5 +1,5 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
-import {hasErrorCode} from '../../services/api/ApiError';
+import {ignoreNotFound} from '../../services/api/ApiError';
 import {api, unwrapResponse} from '../../services/api/client';
 import {queryClient} from '../../store/queryClient';
 import {updateCachedPages} from '../cachedPages';
@@ -11,13 +11,6 @@ import {
 } from './timelineCache';
 
 export type Deletion = UseMutationResult<unknown, Error, string>;
-
-/** A retry after a lost response finds the target already deleted, which is a success. */
-function ignoreNotFound(error: unknown): void {
-  if (!hasErrorCode(error, 'not_found')) {
-    throw error;
-  }
-}
 
 export function usePostDeletion(): Deletion {
   return useMutation({

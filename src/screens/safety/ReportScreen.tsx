@@ -10,6 +10,7 @@ import {FormTextField} from '../../components/FormTextField';
 import {Notice} from '../../components/Notice';
 import {showToast} from '../../components/showToast';
 import {StackHeader} from '../../components/StackHeader';
+import {useErrorText} from '../../components/useErrorText';
 import {
   submitReport,
   type ReportSubject,
@@ -24,7 +25,6 @@ import {
 } from '../../validation/report';
 import {DiscardGuard} from '../shared/DiscardGuard';
 import {FormErrorNotice} from '../shared/FormErrorNotice';
-import {useErrorText} from '../shared/useErrorText';
 import {ReasonField} from './components/ReasonField';
 import {countRoutesToPop} from './countRoutesToPop';
 

@@ -19,7 +19,7 @@ import {MAX_POST_LENGTH} from '../../validation/timeline';
 import {FormErrorNotice} from '../shared/FormErrorNotice';
 import {PhotoPermissionSheet} from '../shared/PhotoPermissionSheet';
 import {PhotoAttachment} from './components/PhotoAttachment';
-import {useOrderedClubs} from './components/useOrderedClubs';
+import {useOrderedClubs} from '../shared/useOrderedClubs';
 
 /** The server purges an upload after 24 hours, which a stored draft can outlast. */
 function isExpiredPhotoError(error: unknown): boolean {

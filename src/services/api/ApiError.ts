@@ -61,3 +61,10 @@ export function hasErrorCode(
 ): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+/** For a DELETE: a retry after a lost response finds the target already deleted, which is a success. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}

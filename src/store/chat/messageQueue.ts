@@ -2,7 +2,7 @@ import {randomUUID} from 'expo-crypto';
 import type {ErrorCode} from '../../services/api/types';
 import {createUserStore} from '../createUserStore';
 
-export const MAX_ATTEMPT_COUNT = 3;
+const MAX_ATTEMPT_COUNT = 3;
 /** Keeps the stored queue under Android's limit of 2 MB per value. */
 export const MAX_QUEUE_LENGTH = 200;
 

@@ -8,7 +8,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {Checkbox} from '../../../components/Checkbox';
-import {useErrorText} from '../../shared/useErrorText';
+import {useErrorText} from '../../../components/useErrorText';
 import {LegalLinks} from './LegalLinks';
 
 interface ConsentFieldProps<Values extends FieldValues> {

@@ -7,6 +7,7 @@ import {ListSection} from '../../../components/ListSection';
 import {Notice} from '../../../components/Notice';
 import {OptionRow} from '../../../components/OptionRow';
 import {RowsSkeleton} from '../../../components/RowsSkeleton';
+import {useErrorText} from '../../../components/useErrorText';
 import {useDayFixtures} from '../../../hooks/games/useFixtures';
 import type {IsoDate} from '../../../utils/dates';
 import type {GameValues} from '../../../validation/game';
@@ -29,13 +30,11 @@ export function GamePicker(): ReactElement {
   const isVenueShown =
     fixtureId.field.value === null &&
     (isVenueChosen || hasNoFixtures || venue.field.value !== '');
-  const gameErrorKey =
-    fixtureId.fieldState.error?.message ??
-    (isVenueShown ? undefined : venue.fieldState.error?.message);
-
-  function translateError(key: string | undefined): string | undefined {
-    return key && t(key, {defaultValue: key});
-  }
+  const dateError = useErrorText(date.fieldState.error);
+  const gameError = useErrorText(
+    fixtureId.fieldState.error ??
+      (isVenueShown ? undefined : venue.fieldState.error),
+  );
 
   function selectDate(selectedDate: IsoDate): void {
     if (selectedDate !== date.field.value) {
@@ -58,7 +57,7 @@ export function GamePicker(): ReactElement {
       <DateField
         value={date.field.value}
         onChange={selectDate}
-        error={translateError(date.fieldState.error?.message)}
+        error={dateError}
       />
       {isBundled && (
         <Notice icon="offline" message={t('games.picker.unavailable')} />
@@ -67,9 +66,7 @@ export function GamePicker(): ReactElement {
         <Notice icon="info" message={t('games.picker.noGames')} />
       )}
       {!hasNoFixtures && (
-        <Field
-          label={t('games.picker.game')}
-          error={translateError(gameErrorKey)}>
+        <Field label={t('games.picker.game')} error={gameError}>
           {fixtures === undefined ? (
             <RowsSkeleton />
           ) : (

@@ -46,7 +46,6 @@ export function VenueField(): ReactElement {
         placeholder={t('games.picker.venuePlaceholder')}
         icon="location"
         characterLimit={MAX_VENUE_LENGTH}
-        autoCorrect={false}
         returnKeyType="done"
       />
       <ChipRow>

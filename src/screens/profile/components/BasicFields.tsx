@@ -7,6 +7,7 @@ import {Field} from '../../../components/Field';
 import {FormTextField} from '../../../components/FormTextField';
 import {SelectField} from '../../../components/SelectField';
 import {useLanguage} from '../../../components/useLanguage';
+import {useErrorText} from '../../../components/useErrorText';
 import {REGIONS} from '../../../constants/prefectures';
 import {useMe} from '../../../hooks/session/useMe';
 import {formatFullDate, formatJstTime, toJstDate} from '../../../utils/dates';
@@ -16,7 +17,6 @@ import {
   MAX_NICKNAME_LENGTH,
   type ProfileValues,
 } from '../../../validation/profile';
-import {useErrorText} from '../../shared/useErrorText';
 
 export interface ProfileFieldProps {
   control: Control<ProfileValues>;

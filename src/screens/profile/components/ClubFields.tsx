@@ -7,7 +7,7 @@ import {ClubGrid} from '../../../components/ClubGrid';
 import {useClubs} from '../../../components/ClubsContext';
 import {FieldError} from '../../../components/Field';
 import {SelectField} from '../../../components/SelectField';
-import {useErrorText} from '../../shared/useErrorText';
+import {useErrorText} from '../../../components/useErrorText';
 import type {ProfileFieldProps} from './BasicFields';
 
 /** The full-screen choice of Profile setup. */

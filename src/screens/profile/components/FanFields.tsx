@@ -7,8 +7,8 @@ import {FormTextField} from '../../../components/FormTextField';
 import {IconCircle} from '../../../components/IconCircle';
 import {ListSection} from '../../../components/ListSection';
 import {OptionRow} from '../../../components/OptionRow';
+import {useErrorText} from '../../../components/useErrorText';
 import {FAN_LEVELS, MAX_PLAYER_NAME_LENGTH} from '../../../validation/profile';
-import {useErrorText} from '../../shared/useErrorText';
 import type {ProfileFieldProps} from './BasicFields';
 
 const FAN_LEVEL_ICONS = {

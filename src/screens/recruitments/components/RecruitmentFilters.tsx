@@ -3,13 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {ClubBadge} from '../../../components/ClubBadge';
-import {useClubs} from '../../../components/ClubsContext';
 import {OptionSheet} from '../../../components/OptionSheet';
 import type {RecruitmentFilter} from '../../../hooks/recruitments/useRecruitments';
-import {useMe} from '../../../hooks/session/useMe';
 import {useServices} from '../../../services/appServices';
 import {formatDate, getJstToday} from '../../../utils/dates';
 import {getLastSelectableDate} from '../../../validation/game';
+import {useOrderedClubs} from '../../shared/useOrderedClubs';
 import {ConditionChips} from './ConditionChips';
 
 interface FilterProps {
@@ -30,20 +29,14 @@ export function isFilterEmpty(filter: RecruitmentFilter): boolean {
 /** Pressing the chip opens the clubs, the user's own first, or clears the selected one. */
 function ClubFilter({filter, onChange}: FilterProps): ReactElement {
   const {t} = useTranslation();
-  const ownClubId = useMe().data?.profile?.club_id;
-  const clubs = useClubs();
+  const clubs = useOrderedClubs();
   const [isOpen, setIsOpen] = useState(false);
   const selectedClub = clubs.find(({id}) => id === filter.club_id);
-  const options = [...clubs]
-    .sort(
-      (first, second) =>
-        Number(second.id === ownClubId) - Number(first.id === ownClubId),
-    )
-    .map(({id, name}) => ({
-      value: id,
-      label: name,
-      leading: <ClubBadge clubId={id} size={26} />,
-    }));
+  const options = clubs.map(({id, name}) => ({
+    value: id,
+    label: name,
+    leading: <ClubBadge clubId={id} size={26} />,
+  }));
 
   return (
     <>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {ComposerBar} from '../../../components/ComposerBar';
+import {useErrorText} from '../../../components/useErrorText';
 import {
   useCommentForm,
   type CommentPosition,
@@ -9,7 +10,6 @@ import {
 import {MAX_COMMENT_LENGTH} from '../../../validation/timeline';
 import {DiscardGuard} from '../../shared/DiscardGuard';
 import {FormErrorNotice} from '../../shared/FormErrorNotice';
-import {useErrorText} from '../../shared/useErrorText';
 
 interface CommentComposerProps {
   postId: string;

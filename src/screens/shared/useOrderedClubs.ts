@@ -1,5 +1,5 @@
-import {useClubs, type Club} from '../../../components/ClubsContext';
-import {useMe} from '../../../hooks/session/useMe';
+import {useClubs, type Club} from '../../components/ClubsContext';
+import {useMe} from '../../hooks/session/useMe';
 
 /** The twelve clubs, the user's own first. */
 export function useOrderedClubs(): Club[] {
