@@ -10,9 +10,15 @@ interface TagProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  maxFontSizeMultiplier?: number;
 }
 
-export function Tag({label, tone = 'neutral', icon}: TagProps): ReactElement {
+export function Tag({
+  label,
+  tone = 'neutral',
+  icon,
+  maxFontSizeMultiplier = 2,
+}: TagProps): ReactElement {
   const colors = useThemeColors();
   const {background, foreground} = TONES[tone];
 
@@ -25,6 +31,7 @@ export function Tag({label, tone = 'neutral', icon}: TagProps): ReactElement {
         variant="caption"
         weight="semibold"
         color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink">
         {label}
       </Text>

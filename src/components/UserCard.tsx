@@ -9,6 +9,7 @@ import {ClubBadge} from './ClubBadge';
 import {LastSeen} from './LastSeen';
 import {Tag} from './Tag';
 import {Text} from './Text';
+import {COMPACT_FONT_SCALE} from './theme/typography';
 import {UserPhoto} from './UserPhoto';
 import {useUserLabels, type DisplayUser} from './useUserLabels';
 
@@ -84,7 +85,11 @@ export function UserCard({
           />
           {tag !== undefined && (
             <View className="absolute inset-x-2 top-2">
-              <Tag tone="overlay" label={tag} />
+              <Tag
+                tone="overlay"
+                label={tag}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              />
             </View>
           )}
           <View className="absolute bottom-1.5 left-2">

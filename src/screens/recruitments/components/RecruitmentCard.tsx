@@ -39,9 +39,9 @@ function Availability({recruitment}: RecruitmentProps): ReactElement | null {
     );
   }
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="shrink flex-row items-center gap-1.5">
       <Seats capacity={capacity} takenCount={acceptedCount} />
-      <Text variant="label" weight="bold">
+      <Text variant="label" weight="bold" className="shrink">
         {t('recruitments.seatsLeft', {value: capacity - acceptedCount})}
       </Text>
     </View>
