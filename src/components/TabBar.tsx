@@ -99,6 +99,7 @@ export function TabBar({
 }: TabBarProps): ReactElement {
   const bottom = useBottomBarOffset();
   const {isNarrow} = useWindowClass();
+  const fadeStyle = {bottom: 0, height: bottom + TAB_BAR_HEIGHT};
 
   function selectTab(index: number): void {
     const route = state.routes[index];
@@ -114,7 +115,7 @@ export function TabBar({
 
   return (
     <>
-      <BottomFade style={{bottom: 0, height: bottom + TAB_BAR_HEIGHT}} />
+      <BottomFade style={fadeStyle} />
       <View
         role="tablist"
         className={`absolute flex-row items-center rounded-full border border-border bg-surface px-[7px] ${
