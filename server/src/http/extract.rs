@@ -67,13 +67,26 @@ fn map_json_error(error: serde_path_to_error::Error<serde_json::Error>) -> ApiEr
     if !error.inner().is_data() {
         return build_malformed_error(error.into_inner());
     }
-    match error.path().iter().next() {
-        Some(field) => ApiError::invalid_field(
+    // serde's message can quote the submitted value, so only a missing field's name is taken from it.
+    let cause = error.inner().to_string();
+    let missing_field = cause
+        .strip_prefix("missing field `")
+        .and_then(|remainder| remainder.split('`').next());
+    match (error.path().iter().next(), missing_field) {
+        (Some(field), _) => ApiError::invalid_field(
             &field.to_string(),
             FieldErrorCode::Invalid,
-            error.to_string(),
+            format!("{} has the wrong type or an unknown value", error.path()),
         ),
-        None => ApiError::new(ErrorCode::ValidationFailed, error.to_string()),
+        (None, Some(field)) => ApiError::invalid_field(
+            field,
+            FieldErrorCode::Required,
+            format!("{field} is required"),
+        ),
+        (None, None) => ApiError::new(
+            ErrorCode::ValidationFailed,
+            "body does not match the request schema",
+        ),
     }
 }
 

@@ -1,10 +1,13 @@
-//! Request id, timeout, access log and metrics.
+//! Request id, timeout, access log, metrics and default response headers.
 
 use std::time::{Duration, Instant};
 
 use axum::{
     extract::{MatchedPath, Request},
-    http::{HeaderValue, header::X_CONTENT_TYPE_OPTIONS},
+    http::{
+        HeaderValue,
+        header::{CACHE_CONTROL, X_CONTENT_TYPE_OPTIONS},
+    },
     middleware::Next,
     response::{IntoResponse, Response},
 };
@@ -40,6 +43,10 @@ pub async fn trace_request(request: Request, next: Next) -> Response {
         HeaderValue::try_from(request_id).expect("a UUID is ASCII"),
     );
     headers.insert(X_CONTENT_TYPE_OPTIONS, HeaderValue::from_static("nosniff"));
+    // A phone's HTTP cache would otherwise keep private responses on disk after sign-out.
+    headers
+        .entry(CACHE_CONTROL)
+        .or_insert(HeaderValue::from_static("no-store"));
     response
 }
 

@@ -76,10 +76,11 @@ pub(super) struct FrameError {
 
 impl ClientFrame {
     pub(super) fn parse(text: &str) -> ApiResult<Self> {
+        // A serde error can quote message text, so only its category is kept.
         serde_json::from_str(text).map_err(|error| {
             ApiError::new(
                 ErrorCode::MalformedRequest,
-                format!("frame is not a ClientFrame: {error}"),
+                format!("frame is not a ClientFrame: {:?} error", error.classify()),
             )
         })
     }

@@ -3,3 +3,4 @@
 mod authorization;
 mod malformed_input;
 mod operations;
+mod responses;
