@@ -50,16 +50,22 @@ CREATE TABLE blocks (
 );
 CREATE INDEX blocks_blocked_id_idx ON blocks (blocked_id, blocker_id);
 
+-- The users whom the viewer has blocked, or who have blocked the viewer.
+-- (SELECT viewer_id) hides the value from the planner. For a viewer with thousands of blocks it
+-- would charge the hashing to every row of a nested loop, and scan whole tables instead.
+CREATE FUNCTION blocked_users(viewer_id uuid) RETURNS TABLE (user_id uuid)
+LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT blocked_id FROM blocks WHERE blocker_id = (SELECT viewer_id)
+    UNION ALL
+    SELECT blocker_id FROM blocks WHERE blocked_id = (SELECT viewer_id)
+$$;
+
 -- The visibility predicate: every read of another user goes through this function.
 -- The result includes the viewer. The planner inlines it and hashes the NOT IN subquery once.
 CREATE FUNCTION visible_profiles(viewer_id uuid) RETURNS SETOF profiles
 LANGUAGE sql STABLE PARALLEL SAFE AS $$
     SELECT * FROM profiles
-    WHERE is_active AND user_id NOT IN (
-        SELECT blocked_id FROM blocks WHERE blocker_id = viewer_id
-        UNION ALL
-        SELECT blocker_id FROM blocks WHERE blocked_id = viewer_id
-    )
+    WHERE is_active AND user_id NOT IN (SELECT user_id FROM blocked_users(viewer_id))
 $$;
 
 CREATE TYPE user_summary AS (

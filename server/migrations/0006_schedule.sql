@@ -19,14 +19,17 @@ CREATE INDEX attendance_plans_game_idx ON attendance_plans (date, venue_key, cre
 CREATE INDEX attendance_plans_fixture_id_idx ON attendance_plans (fixture_id)
     WHERE fixture_id IS NOT NULL;
 
+-- A scalar SQL function with a subquery is not inlined, and each calling statement would plan it
+-- again. PL/pgSQL caches the plan.
 CREATE FUNCTION are_friends(first_user_id uuid, second_user_id uuid) RETURNS boolean
-LANGUAGE sql STABLE PARALLEL SAFE AS $$
-    SELECT EXISTS (
+LANGUAGE plpgsql STABLE PARALLEL SAFE AS $$
+BEGIN
+    RETURN EXISTS (
         SELECT FROM friendships
         WHERE user_a = least(first_user_id, second_user_id)
             AND user_b = greatest(first_user_id, second_user_id)
-    )
-$$;
+    );
+END $$;
 
 -- The plans from the JST date today onward whose visibility admits the viewer.
 -- Join it to visible_profiles, which applies blocks and suspensions.

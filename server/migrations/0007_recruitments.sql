@@ -57,9 +57,10 @@ LANGUAGE sql STABLE PARALLEL SAFE AS $$
 $$;
 
 CREATE FUNCTION is_female(profile_user_id uuid) RETURNS boolean
-LANGUAGE sql STABLE PARALLEL SAFE AS $$
-    SELECT EXISTS (SELECT FROM profiles WHERE user_id = profile_user_id AND gender = 'female')
-$$;
+LANGUAGE plpgsql STABLE PARALLEL SAFE AS $$
+BEGIN
+    RETURN EXISTS (SELECT FROM profiles WHERE user_id = profile_user_id AND gender = 'female');
+END $$;
 
 -- A women-only recruitment requires that the viewer and the owner are both female at this moment.
 -- Its owner always sees it, and so can still close it after changing the profile's gender.
@@ -77,10 +78,12 @@ $$;
 -- NULL unless the viewer owns the plan, is its owner's friend, or is its owner's accepted
 -- companion on that date.
 CREATE FUNCTION get_visible_seat_area(plan attendance_plans, viewer_id uuid) RETURNS text
-LANGUAGE sql STABLE STRICT PARALLEL SAFE AS $$
-    SELECT plan.seat_area
-    WHERE plan.seat_area IS NOT NULL AND (
-        plan.user_id = viewer_id
+LANGUAGE plpgsql STABLE STRICT PARALLEL SAFE AS $$
+BEGIN
+    IF plan.seat_area IS NULL THEN
+        RETURN NULL;
+    END IF;
+    RETURN CASE WHEN plan.user_id = viewer_id
         OR are_friends(plan.user_id, viewer_id)
         OR EXISTS (
             SELECT FROM recruitments JOIN applications ON recruitment_id = recruitments.id
@@ -88,5 +91,5 @@ LANGUAGE sql STABLE STRICT PARALLEL SAFE AS $$
                 AND applications.state = 'accepted'
                 AND (owner_id, applicant_id) IN ((plan.user_id, viewer_id), (viewer_id, plan.user_id))
         )
-    )
-$$;
+    THEN plan.seat_area END;
+END $$;

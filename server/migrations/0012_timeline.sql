@@ -25,10 +25,21 @@ CREATE TABLE comments (
     body text NOT NULL,
     hidden boolean NOT NULL DEFAULT false,
     created_at timestamptz NOT NULL,
+    -- Copy of the author's (users.status = 'active'), so that a count reads no profile per comment.
+    is_author_active boolean NOT NULL DEFAULT true,
     UNIQUE (author_id, post_id, client_id)
 );
 -- The included columns let a count read the index alone.
-CREATE INDEX comments_post_idx ON comments (post_id, created_at, id) INCLUDE (author_id, hidden);
+CREATE INDEX comments_post_idx ON comments (post_id, created_at, id)
+    INCLUDE (author_id, hidden, is_author_active);
+
+CREATE FUNCTION copy_author_status() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE comments SET is_author_active = (NEW.status = 'active') WHERE author_id = NEW.id;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER copy_author_status AFTER UPDATE OF status ON users
+    FOR EACH ROW EXECUTE FUNCTION copy_author_status();
 
 CREATE FUNCTION visible_posts(viewer_id uuid) RETURNS SETOF posts
 LANGUAGE sql STABLE PARALLEL SAFE AS $$
@@ -41,7 +52,8 @@ $$;
 CREATE FUNCTION visible_comments(viewer_id uuid) RETURNS SETOF comments
 LANGUAGE sql STABLE PARALLEL SAFE AS $$
     SELECT * FROM comments
-    WHERE NOT hidden AND author_id IN (SELECT user_id FROM visible_profiles(viewer_id))
+    WHERE NOT hidden AND is_author_active
+        AND author_id NOT IN (SELECT user_id FROM blocked_users(viewer_id))
 $$;
 
 CREATE TYPE post_photo AS (id uuid, width integer, height integer);

@@ -17,7 +17,7 @@ const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(15);
 pub async fn run_server(state: AppState, listener: TcpListener, router: Router) {
     state.tasks.spawn(jobs::run_workers(state.clone()));
     state.tasks.spawn(events::run_listener(state.clone()));
-    state.tasks.spawn(chat::run_message_writers(state.clone()));
+    chat::start_message_writers(&state);
 
     http::accept_connections(&state, listener, router).await;
 

@@ -4,6 +4,7 @@ use axum::{
     extract::FromRequestParts,
     http::{header::AUTHORIZATION, request::Parts},
 };
+use sqlx::{Postgres, pool::PoolConnection};
 use uuid::Uuid;
 
 use super::{Session, UserStatus, authenticate_token};
@@ -24,6 +25,10 @@ pub struct Viewer {
     pub club_id: i16,
     pub gender: Gender,
 }
+
+/// A [`Viewer`] with the connection that authenticated it, which saves a handler a second wait for
+/// the pool. Not for a route with a request body: a slow upload would hold the connection.
+pub struct ConnectedViewer(pub Viewer, pub PoolConnection<Postgres>);
 
 impl TryFrom<Session> for ActiveSession {
     type Error = ApiError;
@@ -63,16 +68,7 @@ impl FromRequestParts<AppState> for Session {
     type Rejection = ApiError;
 
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
-        let token = get_bearer_token(parts).ok_or_else(|| {
-            ApiError::new(
-                ErrorCode::Unauthenticated,
-                "Authorization header must be Bearer <token>",
-            )
-        })?;
-        let session =
-            authenticate_token(&mut *state.pool.acquire().await?, token, state.now()).await?;
-        state.rate_limits.requests.check_user(session.user_id)?;
-        Ok(session)
+        Ok(authenticate_request(parts, state).await?.0)
     }
 }
 
@@ -90,6 +86,31 @@ impl FromRequestParts<AppState> for Viewer {
     async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
         Session::from_request_parts(parts, state).await?.try_into()
     }
+}
+
+impl FromRequestParts<AppState> for ConnectedViewer {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, state: &AppState) -> ApiResult<Self> {
+        let (session, connection) = authenticate_request(parts, state).await?;
+        Ok(Self(session.try_into()?, connection))
+    }
+}
+
+async fn authenticate_request(
+    parts: &Parts,
+    state: &AppState,
+) -> ApiResult<(Session, PoolConnection<Postgres>)> {
+    let token = get_bearer_token(parts).ok_or_else(|| {
+        ApiError::new(
+            ErrorCode::Unauthenticated,
+            "Authorization header must be Bearer <token>",
+        )
+    })?;
+    let mut connection = state.pool.acquire().await?;
+    let session = authenticate_token(&mut connection, token, state.now()).await?;
+    state.rate_limits.requests.check_user(session.user_id)?;
+    Ok((session, connection))
 }
 
 fn get_bearer_token(parts: &Parts) -> Option<&str> {

@@ -14,7 +14,7 @@ mod users;
 
 pub use codes::{CodeMailJob, purge_expired_codes, send_code_mail};
 pub use credentials::{hash_secret, parse_email};
-pub use extractors::{ActiveSession, Viewer};
+pub use extractors::{ActiveSession, ConnectedViewer, Viewer};
 pub use mails::{Notice, NoticeMailJob, enqueue_notice, send_notice_mail};
 pub use password_limits::PasswordLimits;
 pub use preferences::{Language, MessagePermission};

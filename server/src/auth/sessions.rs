@@ -61,24 +61,15 @@ pub async fn authenticate_token(
     token: &str,
     now: DateTime<Utc>,
 ) -> ApiResult<Session> {
-    let row = sqlx::query!(
-        r#"SELECT sessions.id, sessions.user_id, users.status AS "status: UserStatus",
-                  users.last_daily_grant_date, profiles.club_id AS "club_id?",
-                  profiles.gender AS "gender?: Gender", profiles.last_login_at AS "last_login_at?"
-           FROM sessions
-           JOIN users ON users.id = sessions.user_id
-           LEFT JOIN profiles ON profiles.user_id = sessions.user_id
-           WHERE sessions.token_hash = $1 AND users.status <> 'deleted'"#,
-        hash_token(token),
-    )
-    .fetch_optional(&mut *connection)
-    .await?
-    .ok_or_else(|| {
-        ApiError::new(
-            ErrorCode::Unauthenticated,
-            "session token is unknown or revoked",
-        )
-    })?;
+    let row = sqlx::query_file!("src/auth/find_session.sql", hash_token(token),)
+        .fetch_optional(&mut *connection)
+        .await?
+        .ok_or_else(|| {
+            ApiError::new(
+                ErrorCode::Unauthenticated,
+                "session token is unknown or revoked",
+            )
+        })?;
 
     if row.status == UserStatus::Active {
         if row.last_daily_grant_date < Some(to_jst_date(now)) {

@@ -8,7 +8,7 @@ use uuid::Uuid;
 
 use crate::{
     error::ApiResult,
-    http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
+    http::{Keyset, Page, Pager},
 };
 
 /// Only what identifies the user; a block hides their activity from the blocker too.
@@ -38,11 +38,10 @@ pub(super) async fn load_block_page(
                  SELECT FROM blocks inverse WHERE inverse.blocker_id = user_id AND inverse.blocked_id = $1
              )
          ORDER BY blocks.created_at DESC, blocked_id DESC
-         LIMIT $4",
+         LIMIT get_page_query_limit()",
         viewer_id,
         before.timestamp,
         before.id,
-        PAGE_QUERY_LIMIT,
     )
     .fetch_all(pool)
     .await?;

@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::{Message, OpenReason};
 use crate::{
     error::{ApiError, ApiResult},
-    http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
+    http::{Keyset, Page, Pager},
     profiles::UserSummary,
     state::AppState,
 };
@@ -51,12 +51,11 @@ pub(super) async fn list_conversations(
            FROM visible_conversations($1) conversation
            WHERE (last_message_at, id) < ($3, $4)
            ORDER BY last_message_at DESC, id DESC
-           LIMIT $5"#,
+           LIMIT get_page_query_limit()"#,
         viewer_id,
         state.now(),
         before.timestamp,
         before.id,
-        PAGE_QUERY_LIMIT,
     )
     .fetch_all(&state.pool)
     .await?;

@@ -20,4 +20,4 @@ pub use read_markers::{ReadMarker, mark_messages_read};
 pub use removal::{delete_user_data, erase_expired_messages, set_message_hidden};
 pub use routes::build_router;
 pub use storage::store_messages;
-pub use writers::{ChatRuntime, run_message_writers};
+pub use writers::{ChatRuntime, start_message_writers};

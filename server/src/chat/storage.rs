@@ -137,33 +137,13 @@ async fn lock_and_load_contexts(
     messages: &[NewMessage],
 ) -> ApiResult<Vec<MessageContext>> {
     let conversation_ids = collect_column(messages, |message| message.conversation_id);
-    sqlx::query!(
-        "SELECT id FROM conversations WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE",
-        &conversation_ids
-    )
-    .fetch_all(&mut *connection)
-    .await?;
+    sqlx::query_file!("src/chat/lock_conversations.sql", &conversation_ids)
+        .fetch_all(&mut *connection)
+        .await?;
     // LIMIT keeps each lateral subquery an index lookup per message, whatever the table statistics.
-    let contexts = sqlx::query_as!(
+    let contexts = sqlx::query_file_as!(
         MessageContext,
-        r#"SELECT (SELECT build_chat_message(messages) FROM messages
-                   WHERE sender_id = input.sender_id AND client_id = input.client_id) AS "original: Message",
-                  (SELECT status = 'active' FROM users WHERE id = input.sender_id) AS "is_sender_active!",
-                  conversation.partner_id AS "recipient_id?",
-                  conversation.last_sequence_number AS "last_sequence_number?",
-                  recipient.is_enabled AS "is_notification_enabled?",
-                  recipient.push_session_ids AS "push_session_ids?"
-           FROM unnest($1::uuid[], $2::uuid[], $3::uuid[])
-               WITH ORDINALITY AS input (conversation_id, sender_id, client_id, batch_index)
-           LEFT JOIN LATERAL (
-               SELECT partner_id, last_sequence_number FROM visible_conversations(input.sender_id)
-               WHERE id = input.conversation_id LIMIT 1
-           ) conversation ON true
-           LEFT JOIN LATERAL (
-               SELECT is_enabled, push_session_ids FROM notification_recipients(input.sender_id, 'message')
-               WHERE user_id = conversation.partner_id LIMIT 1
-           ) recipient ON true
-           ORDER BY input.batch_index"#,
+        "src/chat/load_message_contexts.sql",
         &conversation_ids,
         &collect_column(messages, |message| message.sender_id),
         &collect_column(messages, |message| message.client_id),
@@ -178,22 +158,8 @@ async fn insert_messages(
     accepted: &[AcceptedMessage],
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
-    sqlx::query!(
-        "WITH inserted AS (
-             INSERT INTO messages (id, conversation_id, sequence_number, sender_id, client_id, body, created_at)
-             SELECT *, $7 FROM unnest($1::uuid[], $2::uuid[], $3::bigint[], $4::uuid[], $5::uuid[], $6::text[])
-             RETURNING conversation_id, sequence_number, sender_id
-         )
-         UPDATE conversations
-         SET (last_sequence_number, user_a_unread_count, user_b_unread_count) = (
-                 SELECT max(sequence_number),
-                        user_a_unread_count + count(*) FILTER (WHERE sender_id = user_b),
-                        user_b_unread_count + count(*) FILTER (WHERE sender_id = user_a)
-                 FROM inserted WHERE conversation_id = conversations.id
-             ),
-             last_message_at = $7,
-             hidden_from = NULL
-         WHERE id = ANY($2)",
+    sqlx::query_file!(
+        "src/chat/insert_messages.sql",
         &collect_column(accepted, |item| item.message.id),
         &collect_column(accepted, |item| item.message.conversation_id),
         &collect_column(accepted, |item| item.message.sequence_number),

@@ -3,7 +3,6 @@
 
 use std::slice;
 
-use futures_util::future::join_all;
 use tokio::sync::{Mutex, mpsc, oneshot};
 
 use super::{MessageAck, NewMessage, storage::store_messages};
@@ -48,19 +47,21 @@ impl ChatRuntime {
     }
 }
 
-/// Runs until shutdown, and stores every message that was queued before it.
-pub async fn run_message_writers(state: AppState) {
-    join_all((0..WRITER_COUNT).map(|_| run_writer(&state))).await;
+/// The writers run until shutdown, and store every message that was queued before it.
+pub fn start_message_writers(state: &AppState) {
+    for _ in 0..WRITER_COUNT {
+        state.tasks.spawn(run_writer(state.clone()));
+    }
 }
 
-async fn run_writer(state: &AppState) {
-    while let Some(requests) = receive_batch(state).await {
+async fn run_writer(state: AppState) {
+    while let Some(requests) = receive_batch(&state).await {
         let (messages, reply_senders): (Vec<_>, Vec<_>) = requests.into_iter().unzip();
         metrics::counter!("message_batches_total").increment(1);
         metrics::counter!("message_writes_total").increment(messages.len() as u64);
         for (reply_sender, result) in reply_senders
             .into_iter()
-            .zip(write_batch(state, &messages).await)
+            .zip(write_batch(&state, &messages).await)
         {
             // A client that has disconnected resends, and then receives the original ack.
             let _ = reply_sender.send(result);

@@ -1,4 +1,6 @@
+use chrono::{DateTime, Utc};
 use serde::Serialize;
+use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -6,11 +8,11 @@ use super::results::DiscoveredUser;
 use crate::{
     chat::{self, MessageTerms},
     error::{ApiError, ApiResult},
+    fixtures::Game,
     likes::{self, Relationship},
     photos::Photo,
     profiles::UserSummary,
     schedule::{self, VisiblePlan},
-    state::AppState,
 };
 
 #[derive(Serialize, ToSchema)]
@@ -29,18 +31,17 @@ pub(super) struct UserDetail {
 }
 
 pub(super) async fn load_user_detail(
-    state: &AppState,
+    connection: &mut PgConnection,
     viewer_id: Uuid,
     user_id: Uuid,
+    now: DateTime<Utc>,
 ) -> ApiResult<UserDetail> {
-    let now = state.now();
-    let mut connection = state.pool.acquire().await?;
     let profile = sqlx::query!(
-        r#"SELECT build_user_summary(profile, $3) AS "user!: UserSummary", bio AS "bio!",
+        r#"SELECT summary AS "user!: UserSummary", bio AS "bio!",
                   favourite_player AS "favourite_player!", photo_ids AS "photo_ids!",
-                  favourite_player_key = (SELECT favourite_player_key FROM profiles WHERE user_id = $1)
-                      AS has_same_favourite_player
-           FROM visible_profiles($1) profile WHERE user_id = $2"#,
+                  has_same_favourite_player AS "has_same_favourite_player!", shared_game AS "shared_game: Game"
+           FROM visible_profiles($1) profile, describe_profile($1, profile, $3)
+           WHERE user_id = $2"#,
         viewer_id,
         user_id,
         now,
@@ -49,25 +50,18 @@ pub(super) async fn load_user_detail(
     .await?
     .ok_or_else(|| ApiError::not_found("user"))?;
 
-    let mut summary = DiscoveredUser {
-        user: profile.user,
-        shared_game: None,
-        has_same_favourite_player: false,
-    };
-    if user_id != viewer_id {
-        let mut shared_games =
-            schedule::find_shared_games(&mut connection, viewer_id, &[user_id], now).await?;
-        summary.shared_game = shared_games.remove(&user_id);
-        summary.has_same_favourite_player = profile.has_same_favourite_player.unwrap_or(false);
-    }
     Ok(UserDetail {
-        summary,
+        summary: DiscoveredUser {
+            user: profile.user,
+            shared_game: profile.shared_game,
+            has_same_favourite_player: profile.has_same_favourite_player,
+        },
         bio: profile.bio,
         favourite_player: profile.favourite_player,
         photos: profile.photo_ids.into_iter().map(Photo::from).collect(),
-        relationship: likes::get_relationship(&mut connection, viewer_id, user_id).await?,
-        message_terms: chat::get_message_terms(&mut connection, viewer_id, user_id, now).await?,
-        attendance_plans: schedule::list_upcoming_plans(&mut connection, viewer_id, user_id, now)
+        relationship: likes::get_relationship(connection, viewer_id, user_id).await?,
+        message_terms: chat::get_message_terms(connection, viewer_id, user_id, now).await?,
+        attendance_plans: schedule::list_upcoming_plans(connection, viewer_id, user_id, now)
             .await?,
     })
 }

@@ -13,16 +13,12 @@ use super::search::{Criteria, load_matching_rows};
 use crate::{
     auth::Viewer,
     error::{ApiError, ApiResult, ErrorCode},
-    http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
+    fixtures::Game,
+    http::{Keyset, Page, Pager},
     profiles::{FanLevel, Gender, UserSummary},
-    state::AppState,
     text::{build_lookup_key, parse_optional_text},
     validation::{CLUB_IDS, PREFECTURE_CODES, validate_field},
 };
-
-// The statements below have a literal LIMIT. With a parameter there, PostgreSQL never adopts a
-// generic plan and plans every request anew.
-const _: () = assert!(PAGE_QUERY_LIMIT == 21);
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -50,10 +46,11 @@ impl QuickFilters {
 }
 
 pub(super) async fn load_home_page(
-    state: &AppState,
+    connection: &mut PgConnection,
     viewer: Viewer,
     filters: &QuickFilters,
     pager: &Pager,
+    now: DateTime<Utc>,
 ) -> ApiResult<Page<DiscoveredUser>> {
     if !filters.is_free_for(viewer) {
         let message = "club_id must be the caller's club, gender female and fan_level beginner; \
@@ -61,10 +58,8 @@ pub(super) async fn load_home_page(
         return Err(ApiError::new(ErrorCode::MembershipRequired, message));
     }
     let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
-    let now = state.now();
-    let mut connection = state.pool.acquire().await?;
-    let rows = load_rows(&mut connection, viewer.user_id, filters, before, now).await?;
-    build_result_page(&mut connection, viewer.user_id, rows, pager, now).await
+    let rows = load_rows(connection, viewer.user_id, filters, before, now).await?;
+    Ok(build_result_page(rows, pager))
 }
 
 /// Home has one statement per index, so that each keeps a good cached plan. Players differ too
@@ -83,14 +78,9 @@ async fn load_rows(
     let genders = expand_gender_filter(&filters.gender);
     let fan_levels = expand_fan_level_filter(&filters.fan_level);
     Ok(match (player, filters.club_id) {
-        (None, None) => sqlx::query_as!(
+        (None, None) => sqlx::query_file_as!(
             ProfileRow,
-            r#"SELECT build_user_summary(profile, $6) AS "user!: UserSummary", last_login_at AS "last_login_at!",
-                      favourite_player_key = (SELECT favourite_player_key FROM profiles WHERE user_id = $1)
-                          AS has_same_favourite_player
-               FROM discoverable_profiles($1, $2, $3, $4, $5) profile
-               ORDER BY last_login_at DESC, user_id DESC
-               LIMIT 21"#,
+            "src/discovery/list_home.sql",
             viewer_id,
             before.timestamp,
             before.id,
@@ -102,20 +92,19 @@ async fn load_rows(
         .await?,
         (None, Some(club_id)) => sqlx::query_as!(
             ProfileRow,
-            r#"SELECT build_user_summary(profile, $6) AS "user!: UserSummary", last_login_at AS "last_login_at!",
-                      favourite_player_key = (SELECT favourite_player_key FROM profiles WHERE user_id = $1)
-                          AS has_same_favourite_player
-               FROM discoverable_profiles($1, $2, $3, $4, $5) profile
+            r#"SELECT summary AS "user!: UserSummary", last_login_at AS "last_login_at!",
+                      has_same_favourite_player AS "has_same_favourite_player!", shared_game AS "shared_game: Game"
+               FROM discoverable_profiles($1, $2, $3, $4, $5) profile, describe_profile($1, profile, $6)
                WHERE club_id = $7
                ORDER BY last_login_at DESC, user_id DESC
-               LIMIT 21"#,
+               LIMIT get_page_query_limit()"#,
             viewer_id,
             before.timestamp,
             before.id,
             genders as &[Gender],
             fan_levels as &[FanLevel],
             now,
-club_id,
+            club_id,
         )
         .fetch_all(connection)
         .await?,

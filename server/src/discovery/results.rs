@@ -2,16 +2,12 @@
 
 use chrono::{DateTime, Utc};
 use serde::Serialize;
-use sqlx::PgConnection;
 use utoipa::ToSchema;
-use uuid::Uuid;
 
 use crate::{
-    error::ApiResult,
     fixtures::Game,
     http::{Keyset, Page, Pager},
     profiles::{FanLevel, Gender, UserSummary},
-    schedule,
 };
 
 /// Another user with what they have in common with the viewer.
@@ -28,8 +24,8 @@ pub(super) struct DiscoveredUser {
 pub(super) struct ProfileRow {
     pub user: UserSummary,
     pub last_login_at: DateTime<Utc>,
-    /// `None` when either user has no favourite player.
-    pub has_same_favourite_player: Option<bool>,
+    pub has_same_favourite_player: bool,
+    pub shared_game: Option<Game>,
 }
 
 pub(super) fn expand_gender_filter(filter: &Option<Gender>) -> &[Gender] {
@@ -51,23 +47,14 @@ pub(super) fn expand_fan_level_filter(filter: &Option<FanLevel>) -> &[FanLevel] 
     }
 }
 
-pub(super) async fn build_result_page(
-    connection: &mut PgConnection,
-    viewer_id: Uuid,
-    rows: Vec<ProfileRow>,
-    pager: &Pager,
-    now: DateTime<Utc>,
-) -> ApiResult<Page<DiscoveredUser>> {
-    let user_ids: Vec<Uuid> = rows.iter().map(|row| row.user.user_id).collect();
-    let mut shared_games =
-        schedule::find_shared_games(connection, viewer_id, &user_ids, now).await?;
-    Ok(pager.build_page(
+pub(super) fn build_result_page(rows: Vec<ProfileRow>, pager: &Pager) -> Page<DiscoveredUser> {
+    pager.build_page(
         rows,
         |row| Keyset::new(row.last_login_at, row.user.user_id),
         |row| DiscoveredUser {
-            shared_game: shared_games.remove(&row.user.user_id),
-            has_same_favourite_player: row.has_same_favourite_player.unwrap_or(false),
             user: row.user,
+            shared_game: row.shared_game,
+            has_same_favourite_player: row.has_same_favourite_player,
         },
-    ))
+    )
 }

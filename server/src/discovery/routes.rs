@@ -9,7 +9,7 @@ use super::{
     search::{SearchFilters, load_search_page},
 };
 use crate::{
-    auth::Viewer,
+    auth::ConnectedViewer,
     error::ApiResult,
     http::{Json, Page, PageQuery, Pager, Path, Query},
     state::AppState,
@@ -29,12 +29,12 @@ pub fn build_router() -> OpenApiRouter<AppState> {
 )]
 async fn list_users(
     State(state): State<AppState>,
-    viewer: Viewer,
+    ConnectedViewer(viewer, mut connection): ConnectedViewer,
     Query(filters): Query<QuickFilters>,
     pager: Pager,
 ) -> ApiResult<Json<Page<DiscoveredUser>>> {
     Ok(Json(
-        load_home_page(&state, viewer, &filters, &pager).await?,
+        load_home_page(&mut connection, viewer, &filters, &pager, state.now()).await?,
     ))
 }
 
@@ -45,12 +45,19 @@ async fn list_users(
 )]
 async fn search_users(
     State(state): State<AppState>,
-    viewer: Viewer,
+    ConnectedViewer(viewer, mut connection): ConnectedViewer,
     Query(filters): Query<SearchFilters>,
     pager: Pager,
 ) -> ApiResult<Json<Page<DiscoveredUser>>> {
     Ok(Json(
-        load_search_page(&state, viewer.user_id, &filters, &pager).await?,
+        load_search_page(
+            &mut connection,
+            viewer.user_id,
+            &filters,
+            &pager,
+            state.now(),
+        )
+        .await?,
     ))
 }
 
@@ -61,10 +68,10 @@ async fn search_users(
 )]
 async fn get_user(
     State(state): State<AppState>,
-    viewer: Viewer,
+    ConnectedViewer(viewer, mut connection): ConnectedViewer,
     Path(user_id): Path<Uuid>,
 ) -> ApiResult<Json<UserDetail>> {
     Ok(Json(
-        load_user_detail(&state, viewer.user_id, user_id).await?,
+        load_user_detail(&mut connection, viewer.user_id, user_id, state.now()).await?,
     ))
 }

@@ -13,10 +13,10 @@ use super::results::{
 };
 use crate::{
     error::{ApiError, ApiResult, ErrorCode, FieldErrorCode},
-    http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
+    fixtures::Game,
+    http::{Keyset, Page, Pager},
     membership,
     profiles::{FanLevel, Gender, UserSummary},
-    state::AppState,
     validation::{CLUB_IDS, InvalidValue, PREFECTURE_CODES, Validator, check_range},
 };
 
@@ -77,17 +77,16 @@ impl SearchFilters {
 }
 
 pub(super) async fn load_search_page(
-    state: &AppState,
+    connection: &mut PgConnection,
     viewer_id: Uuid,
     filters: &SearchFilters,
     pager: &Pager,
+    now: DateTime<Utc>,
 ) -> ApiResult<Page<DiscoveredUser>> {
-    let now = state.now();
     let criteria = filters.parse_criteria(now)?;
     let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
 
-    let mut connection = state.pool.acquire().await?;
-    if !membership::get_status(&mut connection, viewer_id, now)
+    if !membership::get_status(connection, viewer_id, now)
         .await?
         .has_paid_entitlement
     {
@@ -96,8 +95,8 @@ pub(super) async fn load_search_page(
             "detailed search requires the paid entitlement",
         ));
     }
-    let rows = load_matching_rows(&mut connection, viewer_id, &criteria, before, now).await?;
-    build_result_page(&mut connection, viewer_id, rows, pager, now).await
+    let rows = load_matching_rows(connection, viewer_id, &criteria, before, now).await?;
+    Ok(build_result_page(rows, pager))
 }
 
 pub(super) async fn load_matching_rows(
@@ -110,14 +109,13 @@ pub(super) async fn load_matching_rows(
     let mut transaction = connection.begin_with(BEGIN_WITH_CUSTOM_PLANS).await?;
     let rows = sqlx::query_as!(
         ProfileRow,
-        r#"SELECT build_user_summary(profile, $6) AS "user!: UserSummary", last_login_at AS "last_login_at!",
-                  favourite_player_key = (SELECT favourite_player_key FROM profiles WHERE user_id = $1)
-                      AS has_same_favourite_player
-           FROM discoverable_profiles($1, $2, $3, $4, $5) profile
+        r#"SELECT summary AS "user!: UserSummary", last_login_at AS "last_login_at!",
+                  has_same_favourite_player AS "has_same_favourite_player!", shared_game AS "shared_game: Game"
+           FROM discoverable_profiles($1, $2, $3, $4, $5) profile, describe_profile($1, profile, $6)
            WHERE last_login_at >= $7 AND prefecture_code = ANY ($8) AND club_id = ANY ($9)
              AND ($10::text IS NULL OR favourite_player_key = $10)
            ORDER BY last_login_at DESC, user_id DESC
-           LIMIT $11"#,
+           LIMIT get_page_query_limit()"#,
         viewer_id,
         before.timestamp,
         before.id,
@@ -128,7 +126,6 @@ pub(super) async fn load_matching_rows(
         &criteria.prefecture_codes,
         &criteria.club_ids,
         criteria.player_key,
-        PAGE_QUERY_LIMIT,
     )
     .fetch_all(&mut *transaction)
     .await?;

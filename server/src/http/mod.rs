@@ -12,5 +12,5 @@ pub use client_ip::ClientIp;
 pub use connections::accept_connections;
 pub use extract::{Json, Path, Query, map_body_rejection};
 pub use openapi::build_openapi;
-pub use paging::{Keyset, PAGE_QUERY_LIMIT, PAGE_SIZE, Page, PageQuery, Pager};
+pub use paging::{Keyset, PAGE_QUERY_LIMIT, Page, PageQuery, Pager};
 pub use router::build_router;

@@ -16,8 +16,9 @@ use crate::{
     state::AppState,
 };
 
-pub const PAGE_SIZE: usize = 20;
+const PAGE_SIZE: usize = 20;
 /// The SQL `LIMIT` of a page: the extra row shows whether another page exists.
+/// The API's lists use its SQL equivalent, `get_page_query_limit()`, to keep a cached plan.
 pub const PAGE_QUERY_LIMIT: i64 = PAGE_SIZE as i64 + 1;
 
 #[derive(Serialize, ToSchema)]

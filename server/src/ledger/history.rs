@@ -9,7 +9,7 @@ use super::LedgerReason;
 use crate::{
     auth::Viewer,
     error::ApiResult,
-    http::{Json, Keyset, PAGE_QUERY_LIMIT, Page, PageQuery, Pager},
+    http::{Json, Keyset, Page, PageQuery, Pager},
     state::AppState,
 };
 
@@ -44,11 +44,10 @@ async fn list_ledger_entries(
            FROM like_ledger
            WHERE user_id = $1 AND (created_at, id) < ($2, $3)
            ORDER BY created_at DESC, id DESC
-           LIMIT $4"#,
+           LIMIT get_page_query_limit()"#,
         viewer.user_id,
         before.timestamp,
         before.id,
-        PAGE_QUERY_LIMIT,
     )
     .fetch_all(&state.pool)
     .await?;

@@ -6,12 +6,7 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{
-    error::ApiResult,
-    http::{Keyset, PAGE_QUERY_LIMIT},
-    profiles::UserSummary,
-    state::AppState,
-};
+use crate::{error::ApiResult, http::Keyset, profiles::UserSummary, state::AppState};
 
 /// The badge shows "99+" from this count on.
 const MAX_PENDING_LIKE_COUNT: i64 = 100;
@@ -84,12 +79,11 @@ pub(super) async fn load_received_likes(
            FROM likes JOIN visible_profiles($1) profile ON user_id = from_user
            WHERE to_user = $1 AND (created_at, from_user) < ($3, $4)
            ORDER BY created_at DESC, from_user DESC
-           LIMIT $5"#,
+           LIMIT get_page_query_limit()"#,
         viewer_id,
         state.now(),
         before.timestamp,
         before.id,
-        PAGE_QUERY_LIMIT,
     );
     Ok(likes.fetch_all(&state.pool).await?)
 }
@@ -106,12 +100,11 @@ pub(super) async fn load_sent_likes(
            FROM likes JOIN visible_profiles($1) profile ON user_id = to_user
            WHERE from_user = $1 AND (created_at, to_user) < ($3, $4)
            ORDER BY created_at DESC, to_user DESC
-           LIMIT $5"#,
+           LIMIT get_page_query_limit()"#,
         viewer_id,
         state.now(),
         before.timestamp,
         before.id,
-        PAGE_QUERY_LIMIT,
     );
     Ok(likes.fetch_all(&state.pool).await?)
 }
@@ -134,12 +127,11 @@ pub(super) async fn load_new_friends(
                    AND last_sequence_number > 0
              )
            ORDER BY friendship.created_at DESC, user_id DESC
-           LIMIT $5"#,
+           LIMIT get_page_query_limit()"#,
         viewer_id,
         state.now(),
         before.timestamp,
         before.id,
-        PAGE_QUERY_LIMIT,
     );
     Ok(friends.fetch_all(&state.pool).await?)
 }

@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::recruitment::ApplicationState;
 use crate::{
     error::{ApiError, ApiResult},
-    http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
+    http::{Keyset, Page, Pager},
     profiles::UserSummary,
 };
 
@@ -49,13 +49,12 @@ pub async fn list_applications(
            FROM applications JOIN visible_profiles($1) profile ON user_id = applicant_id
            WHERE recruitment_id = $2 AND state <> 'withdrawn' AND (created_at, id) > ($4, $5)
            ORDER BY created_at, id
-           LIMIT $6"#,
+           LIMIT get_page_query_limit()"#,
         owner_id,
         recruitment_id,
         now,
         after.timestamp,
         after.id,
-        PAGE_QUERY_LIMIT,
     )
     .fetch_all(&mut *connection)
     .await?;

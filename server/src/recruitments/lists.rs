@@ -12,7 +12,7 @@ use crate::{
     fixtures::{
         MAX_DAYS_AHEAD, begin_ordered_read, check_supported_date, get_fixture, resolve_venue,
     },
-    http::{PAGE_QUERY_LIMIT, Page, Pager},
+    http::{Page, Pager},
     infrastructure::clock::to_jst_date,
     validation::{CLUB_IDS, InvalidValue, Validator, check_range},
 };
@@ -116,7 +116,7 @@ pub async fn list_open_recruitments(
                  )
              END)
            ORDER BY date, id
-           LIMIT $10"#,
+           LIMIT get_page_query_limit()"#,
         viewer_id,
         first_date,
         last_date,
@@ -126,7 +126,6 @@ pub async fn list_open_recruitments(
         filter.fixture_id,
         fixture.map(|fixture| resolve_venue(&fixture.venue.name).key),
         club_id,
-        PAGE_QUERY_LIMIT,
     )
     .fetch_all(&mut *transaction)
     .await?;
@@ -160,12 +159,11 @@ pub async fn list_own_recruitments(
                WHERE NOT $2 AND applicant_id = $1 AND state <> 'withdrawn'
            ))
            ORDER BY date DESC, id DESC
-           LIMIT $5"#,
+           LIMIT get_page_query_limit()"#,
         viewer_id,
         role == RecruitmentRole::Owner,
         before.date,
         before.id,
-        PAGE_QUERY_LIMIT,
     )
     .fetch_all(&mut *connection)
     .await?;

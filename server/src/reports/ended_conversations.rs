@@ -9,7 +9,7 @@ use uuid::Uuid;
 use super::{ReportTarget, ReportTargetType};
 use crate::{
     error::{ApiError, ApiResult},
-    http::{Keyset, PAGE_QUERY_LIMIT},
+    http::Keyset,
     state::AppState,
 };
 
@@ -104,12 +104,11 @@ pub(super) async fn list_ended_conversations(
          FROM ended_conversations JOIN conversations ON id = conversation_id
          WHERE user_id = $1 AND ended_at > $2 AND (ended_at, conversation_id) < ($3, $4)
          ORDER BY ended_at DESC, conversation_id DESC
-         LIMIT $5",
+         LIMIT get_page_query_limit()",
         user_id,
         state.now() - REPORTING_PERIOD,
         before.timestamp,
         before.id,
-        PAGE_QUERY_LIMIT,
     );
     Ok(conversations.fetch_all(&state.pool).await?)
 }

@@ -10,7 +10,7 @@ use super::plans::get_plan;
 use crate::{
     error::ApiResult,
     fixtures::{begin_ordered_read, get_fixture, resolve_venue},
-    http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
+    http::{Keyset, Page, Pager},
     infrastructure::clock::to_jst_date,
     profiles::UserSummary,
 };
@@ -98,7 +98,7 @@ async fn list_attendees(
            JOIN visible_profiles($1) profile USING (user_id)
            WHERE (plan.created_at, plan.id) < ($7, $8)
            ORDER BY plan.created_at DESC, plan.id DESC
-           LIMIT $9"#,
+           LIMIT get_page_query_limit()"#,
         viewer_id,
         today,
         key.date,
@@ -107,7 +107,6 @@ async fn list_attendees(
         now,
         before.timestamp,
         before.id,
-        PAGE_QUERY_LIMIT,
     )
     .fetch_all(&mut *transaction)
     .await?;

@@ -9,4 +9,4 @@ mod visible_plans;
 pub use maintenance::{delete_user_data, list_fixture_user_ids, update_fixture_venue};
 pub use plans::{Plan, PlanRequest, PlanVisibility, create_plan};
 pub use routes::build_router;
-pub use visible_plans::{VisiblePlan, find_shared_games, list_upcoming_plans};
+pub use visible_plans::{VisiblePlan, list_upcoming_plans};

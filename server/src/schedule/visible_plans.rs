@@ -1,6 +1,4 @@
-//! Other users' plans, as User detail and Home show them.
-
-use std::collections::HashMap;
+//! Other users' plans, as User detail shows them.
 
 use chrono::{DateTime, Utc};
 use serde::Serialize;
@@ -43,40 +41,4 @@ pub async fn list_upcoming_plans(
         MAX_UPCOMING_PLAN_COUNT,
     );
     Ok(plans.fetch_all(connection).await?)
-}
-
-/// For each of `user_ids`, the next game that is not postponed and that the viewer also attends.
-/// The caller has checked that the viewer may see the users.
-pub async fn find_shared_games(
-    connection: &mut PgConnection,
-    viewer_id: Uuid,
-    user_ids: &[Uuid],
-    now: DateTime<Utc>,
-) -> ApiResult<HashMap<Uuid, Game>> {
-    // MATERIALIZED reads the users' few plans first. The other join order would scan every
-    // attendee of the viewer's games.
-    let rows = sqlx::query!(
-        r#"WITH theirs AS MATERIALIZED (
-               SELECT user_id, date, venue, venue_key, fixture_id
-               FROM visible_plans($1, $2) WHERE user_id = ANY ($3)
-           )
-           SELECT DISTINCT ON (theirs.user_id) theirs.user_id AS "user_id!",
-                  build_game(theirs.date, theirs.venue, fixtures) AS "game!: Game"
-           FROM attendance_plans own
-           JOIN theirs USING (date, venue_key)
-           LEFT JOIN fixtures ON fixtures.id = coalesce(own.fixture_id, theirs.fixture_id)
-           WHERE own.user_id = $1 AND own.date >= $2
-             AND (own.fixture_id = theirs.fixture_id) IS NOT FALSE
-             AND fixtures.status IS DISTINCT FROM 'postponed'
-           ORDER BY theirs.user_id, theirs.date"#,
-        viewer_id,
-        to_jst_date(now),
-        user_ids,
-    )
-    .fetch_all(connection)
-    .await?;
-    Ok(rows
-        .into_iter()
-        .map(|row| (row.user_id, row.game))
-        .collect())
 }

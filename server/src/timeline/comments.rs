@@ -11,7 +11,7 @@ use uuid::Uuid;
 use super::feed::get_post_author_id;
 use crate::{
     error::ApiResult,
-    http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
+    http::{Keyset, Page, Pager},
     ledger,
     notifications::{Notification, NotificationType, notify_users},
     profiles::{UserSummary, get_visible_user},
@@ -107,13 +107,12 @@ pub(super) async fn load_comment_page(
            FROM visible_comments($1)
            WHERE post_id = $3 AND (created_at, id) > ($4, $5)
            ORDER BY created_at, id
-           LIMIT $6"#,
+           LIMIT get_page_query_limit()"#,
         viewer_id,
         state.now(),
         post_id,
         after.timestamp,
         after.id,
-        PAGE_QUERY_LIMIT,
     )
     .fetch_all(&mut *connection)
     .await?;

@@ -8,15 +8,12 @@ use uuid::Uuid;
 
 use crate::{
     error::{ApiError, ApiResult},
-    http::{Keyset, PAGE_QUERY_LIMIT, Page, Pager},
+    http::{Keyset, Page, Pager},
     photos::Photo,
     profiles::UserSummary,
     state::AppState,
     validation::{CLUB_IDS, check_range, validate_field},
 };
-
-// The feed statements have a literal LIMIT, which lets PostgreSQL adopt a generic plan.
-const _: () = assert!(PAGE_QUERY_LIMIT == 21);
 
 #[derive(Serialize, ToSchema)]
 pub struct Post {
@@ -112,7 +109,7 @@ pub(super) async fn load_feed_page(
                FROM post_details($1, $2)
                WHERE (created_at, id) < ($3, $4)
                ORDER BY created_at DESC, id DESC
-               LIMIT 21"#,
+               LIMIT get_page_query_limit()"#,
             viewer_id,
             state.now(),
             before.timestamp,
@@ -127,7 +124,7 @@ pub(super) async fn load_feed_page(
                FROM post_details($1, $2)
                WHERE (created_at, id) < ($3, $4) AND club_id = $5
                ORDER BY created_at DESC, id DESC
-               LIMIT 21"#,
+               LIMIT get_page_query_limit()"#,
             viewer_id,
             state.now(),
             before.timestamp,
