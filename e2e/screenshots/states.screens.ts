@@ -5,6 +5,9 @@ import {listDataRoutes, type Route} from '../support/routes';
 /** The requests that keep the app signed in and online, and photos. */
 const UNINTERCEPTED_PATH_PATTERN = /^\/(me|health|photos\/.+)$/;
 
+/** A chat room that has its last message cached offers the older ones instead. */
+const RETRY_LABEL_PATTERN = /もう一度試す|以前のメッセージを読み込む/;
+
 const EMPTY_ROUTES: Record<string, Route> = {
   'likes-sent': ['Likes', {section: 'sent'}],
   'player-fans': ['PlayerFans', {playerName: '背番号999'}],
@@ -26,7 +29,10 @@ async function captureRoutes(
     await navigateTo(page, 'Home');
     await navigateTo(page, ...route);
     if (state === 'error') {
-      await page.getByRole('button', {name: 'もう一度試す'}).first().waitFor();
+      await page
+        .getByRole('button', {name: RETRY_LABEL_PATTERN})
+        .first()
+        .waitFor();
     }
     if (state === 'empty') {
       await expect(
