@@ -6,7 +6,6 @@ use tonaseki_dev::{seed::DEMO_EMAIL, test_users::TEST_PASSWORD};
 
 use crate::{
     chat::support::open_conversation,
-    profiles::support::save_profile,
     support::{
         TestUser,
         deployment::{Deployment, Instance, build_release_command},
@@ -47,9 +46,11 @@ async fn run_scenario(deployment: &Deployment, instance: &Instance) -> Scenario 
         email,
     };
     let photo = user.upload_sample_photo().await;
-    save_profile(&user, json!({"photo_ids": [photo["id"]]}))
-        .await
-        .expect_success();
+    let profile = json!({
+        "nickname": "みお", "gender": "female", "prefecture_code": 28, "birth_year": 2000,
+        "club_id": 2, "fan_level": "beginner", "photo_ids": [photo["id"]],
+    });
+    user.put("/me/profile", profile).await.expect_success();
 
     let partner = deployment.create_user(instance).await;
     let conversation_id = open_conversation(&partner, &user).await;
