@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
-import {ErrorBoundary} from '../src/screens/shared/ErrorBoundary';
+import {ErrorBoundary} from '../src/screens/common/ErrorBoundary';
 import {queryClient} from '../src/store/queryClient';
 import {renderScreen} from './support';
 

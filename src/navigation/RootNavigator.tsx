@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useLanguageSync} from '../hooks/session/useLanguageSync';
 import {useMe} from '../hooks/session/useMe';
-import {SessionLoadingScreen} from '../screens/shared/SessionLoadingScreen';
+import {SessionLoadingScreen} from '../screens/common/SessionLoadingScreen';
 import type {Me} from '../services/api/types';
 import {useSessionStore} from '../store/session';
 import {LiveConnection} from './LiveConnection';

@@ -9,7 +9,7 @@ import {useFormSubmit} from '../../hooks/useFormSubmit';
 import {hasErrorCode} from '../../services/api/ApiError';
 import type {ScreenProps} from '../../utils/navigation';
 import {signUpSchema} from '../../validation/auth';
-import {FormErrorNotice} from '../shared/FormErrorNotice';
+import {FormErrorNotice} from '../common/FormErrorNotice';
 import {AuthFormScreen} from './components/AuthFormScreen';
 import {CodeField} from './components/CodeField';
 import {ConsentField} from './components/ConsentField';

@@ -8,7 +8,7 @@ import {Screen} from '../../components/Screen';
 import {useConversationList} from '../../hooks/chat/useConversations';
 import {useNewFriends} from '../../hooks/chat/useNewFriends';
 import {invalidateRoots} from '../../hooks/queryKeys';
-import {MainTabHeader} from '../shared/MainTabHeader';
+import {MainTabHeader} from '../common/MainTabHeader';
 import {ConversationRow} from './components/ConversationRow';
 import {NewFriendsRow} from './components/NewFriendsRow';
 

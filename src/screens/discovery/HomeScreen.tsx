@@ -8,7 +8,7 @@ import {Screen} from '../../components/Screen';
 import {UserGrid} from '../../components/UserGrid';
 import {refreshUserLists, useUserList} from '../../hooks/discovery/useUserList';
 import {useMe} from '../../hooks/session/useMe';
-import {MainTabHeader} from '../shared/MainTabHeader';
+import {MainTabHeader} from '../common/MainTabHeader';
 import {DailyLikeBanner} from './components/DailyLikeBanner';
 
 const QUICK_FILTERS = ['sameClub', 'beginners', 'womenOnly'] as const;

@@ -6,7 +6,7 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {useOpenApplicationCount} from '../../hooks/recruitments/useRecruitments';
 import type {TabParamList} from '../../utils/navigation';
 import {RecruitmentsPane} from '../recruitments/RecruitmentsPane';
-import {MainTabHeader} from '../shared/MainTabHeader';
+import {MainTabHeader} from '../common/MainTabHeader';
 import {SchedulePane} from './SchedulePane';
 
 const SECTIONS = ['schedule', 'recruitments'] as const;

@@ -7,7 +7,7 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import type {LikeDirection} from '../../hooks/likes/useLikeList';
 import {useMe} from '../../hooks/session/useMe';
 import type {TabParamList} from '../../utils/navigation';
-import {MainTabHeader} from '../shared/MainTabHeader';
+import {MainTabHeader} from '../common/MainTabHeader';
 import {LikeList} from './components/LikeList';
 
 export function LikesScreen({

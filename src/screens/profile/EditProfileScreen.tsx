@@ -7,7 +7,7 @@ import {Text} from '../../components/Text';
 import {useProfileForm} from '../../hooks/profile/useProfileForm';
 import {useMe} from '../../hooks/session/useMe';
 import type {ScreenProps} from '../../utils/navigation';
-import {DiscardGuard} from '../shared/DiscardGuard';
+import {DiscardGuard} from '../common/DiscardGuard';
 import {BasicFields} from './components/BasicFields';
 import {BioField} from './components/BioField';
 import {ClubSelectField} from './components/ClubFields';

@@ -13,8 +13,8 @@ import {
   meetingNoteSchema,
   type MeetingNoteValues,
 } from '../../validation/recruitment';
-import {DiscardGuard} from '../shared/DiscardGuard';
-import {FormErrorNotice} from '../shared/FormErrorNotice';
+import {DiscardGuard} from '../common/DiscardGuard';
+import {FormErrorNotice} from '../common/FormErrorNotice';
 import {MeetingNoteField} from './components/MeetingNoteField';
 
 export function MeetingNoteFormScreen({

@@ -19,9 +19,9 @@ import {
   type RecruitmentValues,
 } from '../../validation/recruitment';
 import {GamePicker} from '../games/components/GamePicker';
-import {DiscardGuard} from '../shared/DiscardGuard';
-import {FormErrorNotice} from '../shared/FormErrorNotice';
-import {InvalidFieldsHint} from '../shared/InvalidFieldsHint';
+import {DiscardGuard} from '../common/DiscardGuard';
+import {FormErrorNotice} from '../common/FormErrorNotice';
+import {InvalidFieldsHint} from '../common/InvalidFieldsHint';
 import {CapacityField} from './components/CapacityField';
 import {ConditionsField} from './components/ConditionsField';
 import {MeetingNoteField} from './components/MeetingNoteField';

@@ -23,8 +23,8 @@ import {
   reportSchema,
   type ReportValues,
 } from '../../validation/report';
-import {DiscardGuard} from '../shared/DiscardGuard';
-import {FormErrorNotice} from '../shared/FormErrorNotice';
+import {DiscardGuard} from '../common/DiscardGuard';
+import {FormErrorNotice} from '../common/FormErrorNotice';
 import {ReasonField} from './components/ReasonField';
 import {countRoutesToPop} from './countRoutesToPop';
 

@@ -16,10 +16,10 @@ import {usePostForm} from '../../hooks/timeline/usePostForm';
 import {ApiError} from '../../services/api/ApiError';
 import type {ScreenProps} from '../../utils/navigation';
 import {MAX_POST_LENGTH} from '../../validation/timeline';
-import {FormErrorNotice} from '../shared/FormErrorNotice';
-import {PhotoPermissionSheet} from '../shared/PhotoPermissionSheet';
+import {FormErrorNotice} from '../common/FormErrorNotice';
+import {PhotoPermissionSheet} from '../common/PhotoPermissionSheet';
 import {PhotoAttachment} from './components/PhotoAttachment';
-import {useOrderedClubs} from '../shared/useOrderedClubs';
+import {useOrderedClubs} from '../common/useOrderedClubs';
 
 /** The server purges an upload after 24 hours, which a stored draft can outlast. */
 function isExpiredPhotoError(error: unknown): boolean {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {FloatingButton} from '../../components/FloatingButton';
 import {Screen} from '../../components/Screen';
 import {useFeedStore} from '../../store/timeline';
-import {MainTabHeader} from '../shared/MainTabHeader';
+import {MainTabHeader} from '../common/MainTabHeader';
 import {ClubFilter} from './components/ClubFilter';
 import {FeedList} from './components/FeedList';
 

@@ -6,9 +6,9 @@ import {IconCircle} from '../../../components/IconCircle';
 import {StackHeader} from '../../../components/StackHeader';
 import type {IconName} from '../../../constants/icons';
 import type {FormSubmit} from '../../../hooks/useFormSubmit';
-import {FormErrorNotice} from '../../shared/FormErrorNotice';
-import {FormHeading} from '../../shared/FormHeading';
-import {InvalidFieldsHint} from '../../shared/InvalidFieldsHint';
+import {FormErrorNotice} from '../../common/FormErrorNotice';
+import {FormHeading} from '../../common/FormHeading';
+import {InvalidFieldsHint} from '../../common/InvalidFieldsHint';
 
 const MIN_HEIGHT_FOR_ICON = 700;
 

@@ -8,7 +8,7 @@ import type {
   PhotoUploads,
 } from '../../../hooks/photos/usePhotoUploads';
 import {MAX_PHOTO_COUNT} from '../../../validation/profile';
-import {PhotoPermissionSheet} from '../../shared/PhotoPermissionSheet';
+import {PhotoPermissionSheet} from '../../common/PhotoPermissionSheet';
 import {PhotoSlot} from './PhotoSlot';
 
 const SLOT_INDEXES = Array.from({length: MAX_PHOTO_COUNT}, (_, index) => index);

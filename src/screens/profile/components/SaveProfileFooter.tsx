@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../../components/Button';
 import type {ProfileForm} from '../../../hooks/profile/useProfileForm';
-import {FormErrorNotice} from '../../shared/FormErrorNotice';
-import {InvalidFieldsHint} from '../../shared/InvalidFieldsHint';
+import {FormErrorNotice} from '../../common/FormErrorNotice';
+import {InvalidFieldsHint} from '../../common/InvalidFieldsHint';
 
 interface SaveProfileFooterProps {
   label: string;

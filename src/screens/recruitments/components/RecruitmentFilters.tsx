@@ -8,7 +8,7 @@ import type {RecruitmentFilter} from '../../../hooks/recruitments/useRecruitment
 import {useServices} from '../../../services/appServices';
 import {formatDate, getJstToday} from '../../../utils/dates';
 import {getLastSelectableDate} from '../../../validation/game';
-import {useOrderedClubs} from '../../shared/useOrderedClubs';
+import {useOrderedClubs} from '../../common/useOrderedClubs';
 import {ConditionChips} from './ConditionChips';
 
 interface FilterProps {

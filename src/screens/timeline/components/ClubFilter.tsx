@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Chip} from '../../../components/Chip';
 import {ChipRow} from '../../../components/ChipRow';
 import {ClubBadge} from '../../../components/ClubBadge';
-import {useOrderedClubs} from '../../shared/useOrderedClubs';
+import {useOrderedClubs} from '../../common/useOrderedClubs';
 
 interface ClubFilterProps {
   /** Null selects all clubs. */

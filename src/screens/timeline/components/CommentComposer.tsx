@@ -8,8 +8,8 @@ import {
   type CommentPosition,
 } from '../../../hooks/timeline/useCommentForm';
 import {MAX_COMMENT_LENGTH} from '../../../validation/timeline';
-import {DiscardGuard} from '../../shared/DiscardGuard';
-import {FormErrorNotice} from '../../shared/FormErrorNotice';
+import {DiscardGuard} from '../../common/DiscardGuard';
+import {FormErrorNotice} from '../../common/FormErrorNotice';
 
 interface CommentComposerProps {
   postId: string;
