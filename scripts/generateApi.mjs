@@ -1,10 +1,10 @@
 import {writeFileSync} from 'node:fs';
 import {requireCargo} from './prerequisites.mjs';
-import {runCargo, runCommand, SERVER_DIRECTORY} from './runCommand.mjs';
+import {buildServer, runCommand, SERVER_DIRECTORY} from './runCommand.mjs';
 
 requireCargo();
 
-const {stdout} = runCargo(['run', '--locked', '--', 'print-openapi'], {
+const {stdout} = runCommand(`${buildServer()}/tonaseki`, ['print-openapi'], {
   stdio: ['ignore', 'pipe', 'inherit'],
   maxBuffer: Infinity,
 });

@@ -1,4 +1,5 @@
 import {spawnSync} from 'node:child_process';
+import path from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {exitWithMessage} from './prerequisites.mjs';
 
@@ -24,4 +25,14 @@ export function runCommand(command, args, {env, ...options} = {}) {
 
 export function runCargo(args, options = {}) {
   return runCommand('cargo', args, {cwd: SERVER_DIRECTORY, ...options});
+}
+
+/**
+ * Builds both server binaries and returns their directory. Including the test
+ * target selects the features of `cargo test`, so no dependency is built twice.
+ */
+export function buildServer() {
+  runCargo(['build', '--locked', '--workspace', '--bins', '--test', 'api']);
+  const targetDirectory = process.env.CARGO_TARGET_DIR ?? 'target';
+  return path.resolve(SERVER_DIRECTORY, targetDirectory, 'debug');
 }
