@@ -49,6 +49,9 @@ export function SchedulePane(): ReactElement {
     plan => plan.game.date === selectedDate,
   );
   const otherPlans = upcomingPlans?.filter(plan => plan !== selectedPlan) ?? [];
+  const loadFallback = monthQuery.data === undefined && (
+    <LoadFallback query={monthQuery} skeleton={<TicketsSkeleton />} isCompact />
+  );
 
   function addPlan(): void {
     const isSelectable =
@@ -69,18 +72,14 @@ export function SchedulePane(): ReactElement {
         <View
           className="gap-3 px-gutter pt-4"
           style={{paddingBottom: bottomInset + FLOATING_BUTTON_SIZE}}>
+          {/* A failure goes above the calendar, which would otherwise read as a month without plans. */}
+          {!monthQuery.isLoading && loadFallback}
           <MonthCalendar
             selectedDate={selectedDate}
             plans={monthQuery.data ?? []}
             onSelect={selectDate}
           />
-          {monthQuery.data === undefined && (
-            <LoadFallback
-              query={monthQuery}
-              skeleton={<TicketsSkeleton />}
-              isCompact
-            />
-          )}
+          {monthQuery.isLoading && loadFallback}
           {selectedPlan && (
             <PlanDetails key={selectedPlan.id} plan={selectedPlan} />
           )}
