@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
@@ -11,14 +11,13 @@ import {StackHeader} from '../../components/StackHeader';
 import {useMe} from '../../hooks/session/useMe';
 import {showErrorToast} from '../../hooks/showErrorToast';
 import type {ScreenProps} from '../../utils/navigation';
-import {SignOutSheet} from '../settings/components/SignOutSheet';
+import {AccountExitSection} from '../settings/components/AccountExitSection';
 
 export function SuspendedScreen({
   navigation,
 }: ScreenProps<'Suspended'>): ReactElement {
   const {t} = useTranslation();
   const {data: me, refetch, isFetching} = useMe();
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   // The navigator leaves this screen by itself once the status is active.
   async function checkStatus(): Promise<void> {
@@ -65,24 +64,7 @@ export function SuspendedScreen({
           onPress={() => navigation.navigate('Legal', {document: 'contact'})}
         />
       </ListSection>
-      <ListSection>
-        <ListRow
-          icon="logout"
-          title={t('common.signOut')}
-          trailing={null}
-          onPress={() => setIsConfirmingSignOut(true)}
-        />
-        <ListRow
-          icon="trash"
-          tone="danger"
-          title={t('safety.deletion.title')}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </ListSection>
-      <SignOutSheet
-        isOpen={isConfirmingSignOut}
-        onClose={() => setIsConfirmingSignOut(false)}
-      />
+      <AccountExitSection />
     </ScrollScreen>
   );
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {ListRow} from '../../../components/ListRow';
@@ -7,7 +7,7 @@ import {ListSection} from '../../../components/ListSection';
 import {useThemeColors} from '../../../components/theme/ThemeProvider';
 import {useMe} from '../../../hooks/session/useMe';
 import {useExportData} from '../../../hooks/settings/useExportData';
-import {SignOutSheet} from './SignOutSheet';
+import {AccountExitSection} from './AccountExitSection';
 
 export function AccountSection(): ReactElement {
   const {t} = useTranslation();
@@ -15,7 +15,6 @@ export function AccountSection(): ReactElement {
   const colors = useThemeColors();
   const {data: me} = useMe();
   const exportData = useExportData();
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
     <>
@@ -46,23 +45,8 @@ export function AccountSection(): ReactElement {
           isDisabled={exportData.isPending}
           onPress={exportData.mutate}
         />
-        <ListRow
-          icon="logout"
-          title={t('common.signOut')}
-          trailing={null}
-          onPress={() => setIsConfirmingSignOut(true)}
-        />
-        <ListRow
-          icon="trash"
-          tone="danger"
-          title={t('safety.deletion.title')}
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
       </ListSection>
-      <SignOutSheet
-        isOpen={isConfirmingSignOut}
-        onClose={() => setIsConfirmingSignOut(false)}
-      />
+      <AccountExitSection />
     </>
   );
 }
