@@ -6,6 +6,9 @@ export default defineConfig({
   outputDir: 'build/test-results',
   forbidOnly: true,
   fullyParallel: true,
+  // A test that passes on the retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
+  workers: process.env.CI ? '75%' : undefined,
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 15_000},

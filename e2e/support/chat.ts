@@ -143,7 +143,7 @@ export async function waitUntilCached(page: Page, text: string) {
 }
 
 /** Resolves when the page's next socket has subscribed. Call it before the socket opens. */
-export async function waitForSocketReady(page: Page) {
+async function waitForSocketReady(page: Page) {
   await new Promise<void>(resolve =>
     page.on('websocket', socket =>
       socket.on('framereceived', ({payload}) => {
@@ -157,7 +157,9 @@ export async function waitForSocketReady(page: Page) {
 
 /** Reloads `page` and waits for its socket, so that the next event arrives as a frame. */
 export async function connectLive(page: Page): Promise<Page> {
-  await Promise.all([waitForSocketReady(page), page.reload()]);
+  // Listening before the commit could match a socket of the previous document.
+  await page.reload({waitUntil: 'commit'});
+  await waitForSocketReady(page);
   return page;
 }
 
