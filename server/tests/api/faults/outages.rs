@@ -1,3 +1,5 @@
+use std::time::Duration;
+
 use chrono::TimeDelta;
 use futures_util::future::join_all;
 use serde_json::json;
@@ -12,9 +14,12 @@ use crate::{
         deployment::{Deployment, Instance},
         external_services::{count_objects, generate_address, wait_for_code},
         socket::TestSocket,
-        wait_until,
+        wait_until, wait_with_timeout,
     },
 };
+
+/// Covers two runs of the jobs that are scheduled once a minute.
+const SCHEDULED_JOB_TIMEOUT: Duration = Duration::from_secs(150);
 
 /// Cuts the database while 16 clients send requests, and restores it once each has seen a 503.
 async fn cut_database_under_load(deployment: &Deployment, instance: &Instance) {
@@ -166,21 +171,29 @@ async fn no_object_or_row_is_orphaned_by_an_s3_outage(pool: PgPool) {
     user.post_photo(build_sample_jpeg())
         .await
         .expect_error(503, "service_unavailable");
+    deployment.s3.restore();
+    wait_until("the removed photo's objects to be deleted", async || {
+        (count_objects(&deployment.bucket).await == 0).then_some(())
+    })
+    .await;
     // The release binary has no adjustable clock, so the failed upload is aged instead.
     sqlx::query("UPDATE photos SET created_at = created_at - $1")
         .bind(TimeDelta::hours(24))
         .execute(&pool)
         .await
         .unwrap();
-    deployment.s3.restore();
 
-    wait_until("the photo rows to be purged", async || {
-        let row_count: i64 = sqlx::query_scalar("SELECT count(*) FROM photos")
-            .fetch_one(&pool)
-            .await
-            .unwrap();
-        (row_count == 0).then_some(())
-    })
+    wait_with_timeout(
+        SCHEDULED_JOB_TIMEOUT,
+        "the scheduled job to purge the photo rows",
+        async || {
+            let row_count: i64 = sqlx::query_scalar("SELECT count(*) FROM photos")
+                .fetch_one(&pool)
+                .await
+                .unwrap();
+            (row_count == 0).then_some(())
+        },
+    )
     .await;
     assert_eq!(count_objects(&deployment.bucket).await, 0);
 }

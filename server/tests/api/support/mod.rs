@@ -21,6 +21,14 @@ const POLL_INTERVAL: Duration = Duration::from_millis(25);
 
 /// Polls `find_value` until it returns `Some`.
 pub async fn wait_until<T>(description: &str, find_value: impl AsyncFn() -> Option<T>) -> T {
+    wait_with_timeout(WAIT_TIMEOUT, description, find_value).await
+}
+
+pub async fn wait_with_timeout<T>(
+    timeout: Duration,
+    description: &str,
+    find_value: impl AsyncFn() -> Option<T>,
+) -> T {
     let poll = async {
         loop {
             match find_value().await {
@@ -29,7 +37,7 @@ pub async fn wait_until<T>(description: &str, find_value: impl AsyncFn() -> Opti
             }
         }
     };
-    tokio::time::timeout(WAIT_TIMEOUT, poll)
+    tokio::time::timeout(timeout, poll)
         .await
         .unwrap_or_else(|_| panic!("timed out waiting for {description}"))
 }
