@@ -27,6 +27,7 @@ export interface PagedLoadState extends LoadState {
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;
   fetchNextPage?: () => Promise<unknown>;
+  trimPages?: () => void;
 }
 
 export interface PagedListHandle {
@@ -125,7 +126,7 @@ export function PagedList<Item>({
   const listRef = useRef<FlashListRef<Item>>(null);
   const isOnline = useIsOnline();
   const bottomInset = useBottomInset();
-  const refreshControl = usePullToRefresh(onRefresh ?? query.refetch);
+  const refreshControl = usePullToRefresh(refreshList);
   const hasLoaded = !query.isPending && !query.isLoadingError;
 
   useScrollToTop(listRef);
@@ -133,6 +134,12 @@ export function PagedList<Item>({
     scrollToTop: (): void => listRef.current?.scrollToTop({animated: true}),
     scrollToEnd: (): void => listRef.current?.scrollToEnd({animated: true}),
   }));
+
+  /** Runs with the list scrolled to the top, where the later pages are out of view. */
+  function refreshList(): Promise<unknown> {
+    query.trimPages?.();
+    return onRefresh ? onRefresh() : query.refetch();
+  }
 
   function loadNextPage(): void {
     if (
@@ -188,7 +195,7 @@ export function PagedList<Item>({
               icon="refresh"
               label={t('components.retryRefresh')}
               isPending={query.isFetching}
-              onPress={() => query.refetch()}
+              onPress={refreshList}
             />
           )}
         </View>

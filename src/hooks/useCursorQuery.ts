@@ -16,6 +16,11 @@ type Cursor = string | undefined;
 /** The cached form of a paged list, for `setQueryData`. */
 export type CursorPages<Item> = InfiniteData<CursorPage<Item>, Cursor>;
 
+export type CursorQuery<Item> = UseInfiniteQueryResult<Item[]> & {
+  /** Bounds the next refetch. `PagedList` calls it before a pull to refresh. */
+  trimPages: () => void;
+};
+
 interface CursorQueryOptions<Item>
   extends Omit<
     UseInfiniteQueryOptions<CursorPage<Item>, Error, Item[], QueryKey, Cursor>,
@@ -44,7 +49,7 @@ export function useCursorQuery<Item>({
   fetchPage,
   getItemId,
   ...options
-}: CursorQueryOptions<Item>): UseInfiniteQueryResult<Item[]> {
+}: CursorQueryOptions<Item>): CursorQuery<Item> {
   const queryHash = hashKey(options.queryKey);
 
   // Declared first, so this hook's own observer is still subscribed during the cleanup.
@@ -58,7 +63,7 @@ export function useCursorQuery<Item>({
     [queryHash],
   );
 
-  return useInfiniteQuery({
+  const result = useInfiniteQuery({
     // A list that the user has scrolled far into stays in place.
     refetchOnWindowFocus: query => hasFewPages(query.state.data),
     refetchOnReconnect: query => hasFewPages(query.state.data),
@@ -67,5 +72,9 @@ export function useCursorQuery<Item>({
     initialPageParam: undefined as Cursor,
     getNextPageParam: lastPage => lastPage.next_cursor ?? undefined,
     select: ({pages}) => flattenPages(pages, getItemId),
+  });
+  // A spread would read every property, which subscribes the caller to all of them.
+  return Object.assign(result, {
+    trimPages: () => trimCachedPages(options.queryKey),
   });
 }

@@ -1,12 +1,8 @@
-import {
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {QUERY_ROOTS} from '../queryKeys';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 
 /** The game of one of the user's plans, or a fixture. */
 export type AttendeeSource = {planId: string} | {fixtureId: string};
@@ -42,7 +38,7 @@ export function useAttendeePreview(
 
 export function useAttendees(
   source: AttendeeSource,
-): UseInfiniteQueryResult<Schemas['Attendee'][]> {
+): CursorQuery<Schemas['Attendee']> {
   return useCursorQuery({
     queryKey: [...QUERY_ROOTS.plans, 'attendees', source],
     fetchPage: (cursor, signal) => fetchAttendeePage(source, cursor, signal),

@@ -1,14 +1,10 @@
-import {
-  useMutation,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {queryClient} from '../../store/queryClient';
 import {invalidateRoots, QUERY_ROOTS} from '../queryKeys';
 import {showErrorToast} from '../showErrorToast';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 import {getRecruitmentKey} from './useRecruitments';
 
 type Application = Schemas['Application'];
@@ -17,7 +13,7 @@ export type ApplicationAction = 'accept' | 'decline' | 'withdraw';
 
 export function useApplications(
   recruitmentId: string,
-): UseInfiniteQueryResult<Schemas['ReceivedApplication'][]> {
+): CursorQuery<Schemas['ReceivedApplication']> {
   return useCursorQuery({
     queryKey: [...QUERY_ROOTS.recruitments, 'applications', recruitmentId],
     fetchPage: (cursor, signal) =>

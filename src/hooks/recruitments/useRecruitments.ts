@@ -1,8 +1,4 @@
-import {
-  useQuery,
-  type UseInfiniteQueryResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {queryClient} from '../../store/queryClient';
@@ -10,7 +6,7 @@ import type {IsoDate} from '../../utils/dates';
 import {countOpenApplications} from './recruitmentStatus';
 import {listCachedItems} from '../cachedPages';
 import {QUERY_ROOTS} from '../queryKeys';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 
 type Recruitment = Schemas['Recruitment'];
 
@@ -32,7 +28,7 @@ export function getRecruitmentKey(recruitmentId: string): string[] {
 
 export function useOpenRecruitments(
   filter: RecruitmentFilter,
-): UseInfiniteQueryResult<Recruitment[]> {
+): CursorQuery<Recruitment> {
   const query = {...filter, conditions: filter.conditions.join(',')};
   return useCursorQuery({
     queryKey: [...LIST_KEY, 'open', query],
@@ -47,7 +43,7 @@ export function useOpenRecruitments(
 /** Pinned in storage, because these hold the meeting notes. */
 export function useOwnRecruitments(
   role: RecruitmentRole,
-): UseInfiniteQueryResult<Recruitment[]> {
+): CursorQuery<Recruitment> {
   return useCursorQuery({
     queryKey: [...LIST_KEY, role],
     fetchPage: (cursor, signal) =>

@@ -1,10 +1,9 @@
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 import {getCommentsKey, type Comment} from './timelineCache';
 
 /** A post's comments, oldest first. */
-export function useComments(postId: string): UseInfiniteQueryResult<Comment[]> {
+export function useComments(postId: string): CursorQuery<Comment> {
   return useCursorQuery<Comment>({
     queryKey: getCommentsKey(postId),
     fetchPage: (cursor, signal) =>

@@ -1,17 +1,21 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useQuery, type UseInfiniteQueryResult} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import {useRef} from 'react';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {CursorPage} from '../../services/api/types';
 import {queryClient} from '../../store/queryClient';
 import {SECOND_MS} from '../../utils/dates';
-import {useCursorQuery, type CursorPages} from '../useCursorQuery';
+import {
+  useCursorQuery,
+  type CursorPages,
+  type CursorQuery,
+} from '../useCursorQuery';
 import {getFeedKey, LATEST_PAGES_KEY, type Post} from './timelineCache';
 
 const POLL_INTERVAL_MS = 30 * SECOND_MS;
 
 export interface Feed {
-  query: UseInfiniteQueryResult<Post[]>;
+  query: CursorQuery<Post>;
   /** Posts that are newer than the list. They enter it only at the reader's request. */
   newPosts: Post[];
   showNewPosts: () => void;

@@ -1,10 +1,9 @@
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {QUERY_ROOTS} from '../queryKeys';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 
-export function useLedger(): UseInfiniteQueryResult<Schemas['LedgerEntry'][]> {
+export function useLedger(): CursorQuery<Schemas['LedgerEntry']> {
   return useCursorQuery({
     queryKey: QUERY_ROOTS.ledger,
     fetchPage: (cursor, signal) =>
