@@ -1,6 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {act, screen} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {useState} from 'react';
+import {BackHandler, Text} from 'react-native';
 import {ConfirmSheet} from '../../src/components/ConfirmSheet';
 import {renderScreen} from '../support';
 
@@ -69,4 +70,29 @@ it('closes the sheet when another screen opens', async () => {
   act(() => navigation.navigate('Second'));
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('hides the screen from screen readers only while a sheet is open', async () => {
+  function SheetScreen() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <>
+        <Text>背面の画面</Text>
+        <ConfirmSheet
+          isOpen={isOpen}
+          title="削除しますか？"
+          confirmLabel="削除"
+          onConfirm={jest.fn()}
+          onClose={() => setIsOpen(false)}
+        />
+      </>
+    );
+  }
+  renderScreen(SheetScreen);
+  const cancelButton = await screen.findByText('キャンセル');
+  expect(screen.queryByText('背面の画面')).toBeNull();
+
+  fireEvent.press(cancelButton);
+
+  expect(screen.getByText('背面の画面')).toBeOnTheScreen();
 });

@@ -5,8 +5,8 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {cleanup, configure, render} from '@testing-library/react-native';
 import type {ComponentType} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {Host} from 'react-native-portalize';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {PortalHost} from '../../src/components/PortalHost';
 import {ThemeProvider} from '../../src/components/theme/ThemeProvider';
 import {ToastHost} from '../../src/components/ToastHost';
 import {QUERY_ROOTS} from '../../src/hooks/queryKeys';
@@ -71,7 +71,7 @@ export function renderScreen(
           <ServicesContext.Provider value={createServices(services)}>
             <ThemeProvider preference="light">
               <NavigationContainer>
-                <Host>
+                <PortalHost>
                   <Stack.Navigator screenOptions={{headerShown: false}}>
                     <Stack.Screen
                       name="Screen"
@@ -79,7 +79,7 @@ export function renderScreen(
                       initialParams={params}
                     />
                   </Stack.Navigator>
-                </Host>
+                </PortalHost>
               </NavigationContainer>
               <ToastHost />
             </ThemeProvider>

@@ -15,12 +15,13 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, View} from 'react-native';
-import {Portal} from 'react-native-portalize';
+import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {Dialog} from './Dialog';
 import {Glow, type GlowTone} from './Glow';
 import {IconButton} from './IconButton';
+import {ModalPortal} from './PortalHost';
 import {Text} from './Text';
 
 export interface SheetProps {
@@ -76,19 +77,6 @@ function SheetPanel({
     }
   }, [isOpen, isMeasured]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        if (isDismissible) {
-          onClose();
-        }
-        return true;
-      },
-    );
-    return (): void => subscription.remove();
-  }, [isDismissible, onClose]);
-
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps): ReactElement => (
       <BottomSheetBackdrop
@@ -124,12 +112,7 @@ function SheetPanel({
   }
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={title}
-      onAccessibilityEscape={isDismissible ? onClose : undefined}
-      className="absolute inset-0">
+    <Dialog label={title} onDismiss={isDismissible ? onClose : undefined}>
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -167,7 +150,7 @@ function SheetPanel({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </View>
+    </Dialog>
   );
 }
 
@@ -211,5 +194,5 @@ export function Sheet({
     />
   );
 
-  return isInline ? panel : <Portal>{panel}</Portal>;
+  return isInline ? panel : <ModalPortal isOpen={isOpen}>{panel}</ModalPortal>;
 }

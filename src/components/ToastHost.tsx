@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {Pressable, View} from 'react-native';
+import {Platform, Pressable, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FullWindowOverlay} from 'react-native-screens';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
@@ -62,8 +63,17 @@ const TOAST_CONFIG: ToastConfig = {message: renderToast};
 
 export function ToastHost(): ReactElement {
   const {top} = useSafeAreaInsets();
-
-  return (
+  const toast = (
     <Toast config={TOAST_CONFIG} topOffset={top + 8} visibilityTime={3500} />
+  );
+
+  // iOS presents a modal route above the root view. An overlay that is modal
+  // for accessibility, the default, would hide the entire app from VoiceOver.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {toast}
+    </FullWindowOverlay>
+  ) : (
+    toast
   );
 }

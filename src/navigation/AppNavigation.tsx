@@ -6,8 +6,8 @@ import {
 } from '@react-navigation/native';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StatusBar} from 'react-native';
-import {Host} from 'react-native-portalize';
 import {ClubsContext} from '../components/ClubsContext';
+import {PortalHost} from '../components/PortalHost';
 import {
   useThemeColors,
   useThemeScheme,
@@ -41,10 +41,10 @@ export function AppNavigation({
       documentTitle={{enabled: false}}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <ClubsContext.Provider value={clubRecords}>
-        <Host>
+        <PortalHost>
           <RootNavigator />
           {children}
-        </Host>
+        </PortalHost>
       </ClubsContext.Provider>
     </NavigationContainer>
   );
