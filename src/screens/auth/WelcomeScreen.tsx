@@ -12,7 +12,7 @@ import {ThemeProvider} from '../../components/theme/ThemeProvider';
 import {usePreferencesStore} from '../../store/preferences';
 import {useSessionStore} from '../../store/session';
 import type {ScreenProps} from '../../utils/navigation';
-import {LegalLinks} from './components/LegalLinks';
+import {LegalLinks} from '../common/LegalLinks';
 
 const MIN_WIDTH_FOR_DISPLAY_TITLE = 360;
 
@@ -90,7 +90,7 @@ export function WelcomeScreen({
             </Text>
             <LegalLinks
               documents={['terms', 'privacy', 'safety', 'contact']}
-              className="justify-center"
+              className="-mx-3 justify-center"
             />
           </View>
         </View>

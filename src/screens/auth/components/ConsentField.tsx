@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {Checkbox} from '../../../components/Checkbox';
 import {useErrorText} from '../../../components/useErrorText';
-import {LegalLinks} from './LegalLinks';
+import {LegalLinks} from '../../common/LegalLinks';
 
 interface ConsentFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -33,7 +33,7 @@ export function ConsentField<Values extends FieldValues>({
         onChange={field.onChange}
         error={error}
       />
-      <LegalLinks documents={['terms', 'privacy']} className="pl-10" />
+      <LegalLinks className="pl-10" />
     </Card>
   );
 }
