@@ -6,6 +6,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {PhotoBaseUrlContext} from './src/components/PhotoBaseUrlContext';
+import {PhraseRendererContext} from './src/components/PhraseRendererContext';
 import {ThemeProvider} from './src/components/theme/ThemeProvider';
 import {ToastHost} from './src/components/ToastHost';
 import {useAppStartup} from './src/hooks/session/useAppStartup';
@@ -37,16 +38,18 @@ export function App({apiUrl, services, children}: AppProps): ReactElement {
           <QueryClientProvider client={queryClient}>
             <ServicesContext.Provider value={services}>
               <PhotoBaseUrlContext.Provider value={apiUrl}>
-                <ThemeProvider preference={theme}>
-                  <ErrorBoundary>
-                    {isReady ? (
-                      <AppNavigation>{children}</AppNavigation>
-                    ) : (
-                      <LaunchScreen />
-                    )}
-                  </ErrorBoundary>
-                  <ToastHost />
-                </ThemeProvider>
+                <PhraseRendererContext.Provider value={services.renderPhrases}>
+                  <ThemeProvider preference={theme}>
+                    <ErrorBoundary>
+                      {isReady ? (
+                        <AppNavigation>{children}</AppNavigation>
+                      ) : (
+                        <LaunchScreen />
+                      )}
+                    </ErrorBoundary>
+                    <ToastHost />
+                  </ThemeProvider>
+                </PhraseRendererContext.Provider>
               </PhotoBaseUrlContext.Provider>
             </ServicesContext.Provider>
           </QueryClientProvider>

@@ -22,6 +22,7 @@ export function createServices(
     shareJsonFile: jest.fn(),
     clearCachedFiles: jest.fn(),
     setSystemTheme: jest.fn(),
+    renderPhrases: phrases => phrases.join(''),
     DatePicker: () => null,
     ...overrides,
   };

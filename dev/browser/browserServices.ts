@@ -5,6 +5,7 @@ import {devBillingService} from '../billing';
 import {fakePushService} from '../push/fakePushService';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {downloadJsonFile} from './downloadJsonFile';
+import {renderPhrases} from './renderPhrases';
 import {PREVIEW_STORAGE_KEYS as KEYS} from './storageKeys';
 
 export const browserServices: AppServices = {
@@ -34,5 +35,6 @@ export const browserServices: AppServices = {
     document.documentElement.style.colorScheme =
       theme === 'system' ? 'light dark' : theme;
   },
+  renderPhrases,
   DatePicker: BrowserDatePicker,
 };

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useContext, useMemo, type ReactElement} from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -6,6 +6,8 @@ import {
 } from 'react-native';
 
 import type {ColorToken} from '../constants/colors';
+import {containsJapanese, splitPhrases} from '../utils/phrases';
+import {PhraseRendererContext} from './PhraseRendererContext';
 import {useThemeColors} from './theme/ThemeProvider';
 import {
   FONT_FAMILY,
@@ -19,21 +21,56 @@ export interface TextProps extends NativeTextProps {
   color?: ColorToken;
   /** Overrides the weight of `variant`. */
   weight?: keyof typeof FONT_WEIGHTS;
+  /** Renders text that a user wrote without phrase wrapping. `selectable` and `numberOfLines` imply it. */
+  isUserText?: boolean;
 }
 
-/** Size, weight and colour come from props; `className` is for layout and alignment. */
+/** Shorter text fits on one line, and longer text reads better with an even right edge. */
+const MIN_PHRASE_WRAP_LENGTH = 6;
+const MAX_PHRASE_WRAP_LENGTH = 100;
+
+function canWrapByPhrase(content: unknown): content is string {
+  return (
+    typeof content === 'string' &&
+    content.length >= MIN_PHRASE_WRAP_LENGTH &&
+    content.length <= MAX_PHRASE_WRAP_LENGTH &&
+    containsJapanese(content)
+  );
+}
+
+/**
+ * Size, weight and colour come from props; `className` is for layout and alignment.
+ * Japanese wraps between phrases, for which React Native has no option on either platform.
+ */
 export function Text({
   variant = 'body',
   color = 'text',
   weight,
+  isUserText = false,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useThemeColors();
+  const renderPhrases = useContext(PhraseRendererContext);
+  const isVerbatim =
+    isUserText || props.selectable || props.numberOfLines !== undefined;
+  const phraseContent = useMemo(
+    () =>
+      renderPhrases && !isVerbatim && canWrapByPhrase(children)
+        ? renderPhrases(splitPhrases(children))
+        : null,
+    [renderPhrases, isVerbatim, children],
+  );
 
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="standard"
+      // Screen readers get the text without its word joiners.
+      accessibilityLabel={
+        typeof phraseContent === 'string' ? String(children) : undefined
+      }
       style={[
         styles.base,
         TEXT_VARIANTS[variant],
@@ -41,8 +78,9 @@ export function Text({
         weight && {fontWeight: FONT_WEIGHTS[weight]},
         style,
       ]}
-      {...props}
-    />
+      {...props}>
+      {phraseContent ?? children}
+    </NativeText>
   );
 }
 

@@ -1,4 +1,5 @@
 import {createContext, useContext, type ComponentType} from 'react';
+import type {PhraseRenderer} from '../components/PhraseRendererContext';
 import type {ThemePreference} from '../components/theme/ThemeProvider';
 import type {IsoDate} from '../utils/dates';
 import type {BillingService} from './billing/BillingService';
@@ -48,6 +49,7 @@ export interface AppServices {
   clearCachedFiles: () => Promise<void>;
   /** Applies the theme to system dialogs, menus and the share sheet. */
   setSystemTheme: (theme: ThemePreference) => void;
+  renderPhrases: PhraseRenderer;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

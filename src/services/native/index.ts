@@ -1,4 +1,5 @@
 import {Appearance, Linking} from 'react-native';
+import {joinWithWordJoiners} from '../../utils/phrases';
 import type {AppServices} from '../appServices';
 import {unavailablePushService} from '../push';
 import {clearCachedFiles} from './clearCachedFiles';
@@ -17,5 +18,6 @@ export const nativeServices: AppServices = {
   clearCachedFiles,
   setSystemTheme: theme =>
     Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+  renderPhrases: joinWithWordJoiners,
   DatePicker: SystemDatePicker,
 };

@@ -39,6 +39,7 @@ export function ProfilePreview({
       <View className="items-center gap-1">
         <Avatar user={user} size={112} hasBadge />
         <Text
+          isUserText
           role="heading"
           variant="title"
           className="mt-2 max-w-full text-center">
