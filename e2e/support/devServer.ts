@@ -29,10 +29,13 @@ function isHealthy(url: string): Promise<boolean> {
 }
 
 /** Starts the built dev server, which creates, migrates and seeds `databaseUrl` if needed. */
-export async function startDevServer(databaseUrl: string): Promise<DevServer> {
+export async function startDevServer(
+  databaseUrl: string,
+  serverArguments: string[] = [],
+): Promise<DevServer> {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
-  const child = spawn(DEV_SERVER_BINARY, {
+  const child = spawn(DEV_SERVER_BINARY, serverArguments, {
     cwd: SERVER_DIRECTORY,
     env: {
       ...process.env,

@@ -80,7 +80,7 @@ export const test = base.extend<Fixtures>({
 
   setClock: ({api}, provide) => provide(now => api.put('/dev/clock', {now})),
 
-  openApp: async ({browser, server}, provide) => {
+  openApp: async ({browser, server, api}, provide) => {
     const previewUrl = process.env.E2E_PREVIEW_URL!;
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
@@ -110,6 +110,9 @@ export const test = base.extend<Fixtures>({
         },
       });
       contexts.push(context);
+      if (process.env.E2E_NOW) {
+        await context.clock.setSystemTime((await api.get('/dev/clock')).now);
+      }
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error));
       await page.goto(previewUrl + (options.path ?? '/'));

@@ -3,6 +3,7 @@ import {createServer} from 'node:http';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import serveStatic from 'serve-static';
+import {createApiClient} from './apiClient';
 import {dropDatabase, generateDatabaseName, getDatabaseUrl} from './database';
 import {DEV_SERVER_BINARY, startDevServer} from './devServer';
 import {listenOnFreePort} from './listen';
@@ -18,6 +19,14 @@ function createPreviewServer() {
       serveFile(request, response, () => response.writeHead(404).end());
     }),
   );
+}
+
+/** Stores the clock offset in an unseeded database, so that the sample data is dated around `now`. */
+async function setSeedTime(databaseUrl: string, now: string): Promise<void> {
+  const server = await startDevServer(databaseUrl, ['--no-seed']);
+  await createApiClient(server.url)
+    .put('/dev/clock', {now})
+    .finally(server.stop);
 }
 
 /** Seeds the template database that each test copies, and serves the preview. Builds nothing. */
@@ -44,6 +53,9 @@ export default async function setUpRun() {
   process.env.E2E_PREVIEW_URL = `http://127.0.0.1:${previewPort}`;
 
   try {
+    if (process.env.E2E_NOW) {
+      await setSeedTime(getDatabaseUrl(templateName), process.env.E2E_NOW);
+    }
     const seedingServer = await startDevServer(getDatabaseUrl(templateName));
     await seedingServer.stop();
   } catch (error) {
