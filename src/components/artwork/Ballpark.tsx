@@ -29,6 +29,7 @@ const CROWD_COLORS = [
   colors.gold,
 ];
 const CROWD_ROW_OFFSETS = [0, 10, 20, 30];
+const VIEW_BOXES = {field: '0 0 390 400', stands: '0 0 390 250'};
 
 /** Each row of spectators is a dotted curve per colour, shifted so that the colours interleave. */
 function Crowd(): ReactElement {
@@ -99,8 +100,11 @@ function Seat({
 /** The night ballpark, cropped to fill the box that `className` sizes. */
 export function Ballpark({
   className = 'flex-1',
+  crop = 'field',
 }: {
   className?: string;
+  /** The part at the bottom of the box. */
+  crop?: keyof typeof VIEW_BOXES;
 }): ReactElement {
   const skyId = useId();
   const lightId = useId();
@@ -111,7 +115,7 @@ export function Ballpark({
         <Svg
           width="100%"
           height="100%"
-          viewBox="0 0 390 400"
+          viewBox={VIEW_BOXES[crop]}
           preserveAspectRatio="xMidYMax slice">
           <Defs>
             <LinearGradient id={skyId} x1={0} y1={0} x2={0} y2={1}>

@@ -3,7 +3,19 @@ import {View} from 'react-native';
 import Svg, {Defs, G, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 
 import {ARTWORK_COLORS as colors} from '../../constants/colors';
-import {CalendarMotif, ScoreboardMotif, TicketsMotif} from './gameMotifs';
+import {EnvelopeMotif, KeyMotif} from './accountMotifs';
+import {
+  CalendarMotif,
+  CapsMotif,
+  MailboxMotif,
+  PaperPlaneMotif,
+  PlacardMotif,
+  ScoreboardMotif,
+  TicketBoothMotif,
+  TicketSearchMotif,
+  TicketsMotif,
+  UmbrellaMotif,
+} from './gameMotifs';
 import {
   BinocularsMotif,
   FlyingHeartMotif,
@@ -29,7 +41,14 @@ const MOTIFS = {
   noChats: SeatsMotif,
   noPlans: CalendarMotif,
   noGames: ScoreboardMotif,
+  postponed: UmbrellaMotif,
+  noAttendees: CapsMotif,
   noRecruitments: TicketsMotif,
+  noMatchingRecruitments: TicketSearchMotif,
+  noOwnRecruitments: PlacardMotif,
+  noApplications: PaperPlaneMotif,
+  noApplicants: MailboxMotif,
+  storeUnavailable: TicketBoothMotif,
   noPosts: MegaphoneMotif,
   noComments: SpeechBubblesMotif,
   noBlockedUsers: ShieldMotif,
@@ -39,6 +58,8 @@ const MOTIFS = {
   error: BrokenBatMotif,
   offline: RainCloudMotif,
   suspended: BarrierMotif,
+  mail: EnvelopeMotif,
+  key: KeyMotif,
 };
 
 export type IllustrationName = keyof typeof MOTIFS;
