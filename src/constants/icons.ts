@@ -35,6 +35,7 @@ import MagicStar from 'iconsax-react-native/dist/cjs/MagicStar';
 import Message from 'iconsax-react-native/dist/cjs/Message';
 import MessageQuestion from 'iconsax-react-native/dist/cjs/MessageQuestion';
 import Messages3 from 'iconsax-react-native/dist/cjs/Messages3';
+import Minus from 'iconsax-react-native/dist/cjs/Minus';
 import Moon from 'iconsax-react-native/dist/cjs/Moon';
 import More from 'iconsax-react-native/dist/cjs/More';
 import Note1 from 'iconsax-react-native/dist/cjs/Note1';
@@ -42,6 +43,7 @@ import Notification from 'iconsax-react-native/dist/cjs/Notification';
 import Profile2User from 'iconsax-react-native/dist/cjs/Profile2User';
 import Refresh from 'iconsax-react-native/dist/cjs/Refresh';
 import SearchNormal1 from 'iconsax-react-native/dist/cjs/SearchNormal1';
+import SearchZoomIn1 from 'iconsax-react-native/dist/cjs/SearchZoomIn1';
 import Send2 from 'iconsax-react-native/dist/cjs/Send2';
 import Setting2 from 'iconsax-react-native/dist/cjs/Setting2';
 import Setting4 from 'iconsax-react-native/dist/cjs/Setting4';
@@ -106,6 +108,7 @@ export const ICONS = {
   settings: Setting2,
   shield: ShieldTick,
   star: MagicStar,
+  subtract: Minus,
   sun: Sun1,
   ticket: Ticket,
   timeline: Messages3,
@@ -117,6 +120,7 @@ export const ICONS = {
   userTick: UserTick,
   wallet: Wallet2,
   warning: Warning2,
+  zoomIn: SearchZoomIn1,
 };
 
 export type IconName = keyof typeof ICONS;
@@ -134,5 +138,7 @@ export const LINEAR_ICONS: IconName[] = [
   'refresh',
   'retry',
   'search',
+  'subtract',
   'up',
+  'zoomIn',
 ];
