@@ -9,6 +9,7 @@ import {
   restartApp,
   test,
 } from './support';
+import {submitWithLostResponse} from './support/lostResponse';
 
 const POST_BODY = 'ライトスタンドから応援しています';
 const COMMENT_BODY = '私も現地にいます！';
@@ -109,13 +110,7 @@ test('a post whose response was lost is stored once', async ({
   const page = await openApp(user);
   await openComposer(page);
   await getPostField(page).fill(POST_BODY);
-  await page.route('**/posts', async route => {
-    await route.fetch();
-    await route.abort();
-  });
-  await pressButton(page, '投稿する');
-  await expect(getVisibleText(page, /サーバーに接続できません/)).toBeVisible();
-  await page.unrouteAll({behavior: 'wait'});
+  await submitWithLostResponse(page, '投稿する', '**/posts');
 
   await restartApp(page);
   await openComposer(page);
@@ -125,6 +120,55 @@ test('a post whose response was lost is stored once', async ({
   const {items} = await user.api.get('/posts');
   expect(items.filter(post => post.body === POST_BODY)).toHaveLength(1);
 });
+
+test('an edit after a lost response replaces the post', async ({
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser();
+  const page = await openApp(user);
+  await openComposer(page);
+  await getPostField(page).fill('編集前の投稿');
+  await submitWithLostResponse(page, '投稿する', '**/posts');
+
+  await getPostField(page).fill(POST_BODY);
+  await pressButton(page, '投稿する');
+  await pressButton(page, '編集後の内容に置き換える');
+
+  await expect(getPostCard(page, POST_BODY)).toBeVisible();
+  await expect(getPostCard(page, '編集前の投稿')).toBeHidden();
+  const {items} = await user.api.get('/posts');
+  const ownPosts = items.filter(post => post.author.user_id === user.user_id);
+  expect(ownPosts.map(post => post.body)).toEqual([POST_BODY]);
+});
+
+for (const [buttonName, expectedBodies, expectedText] of [
+  ['編集後の内容に置き換える', [COMMENT_BODY], ''],
+  ['そのまま残す', ['編集前のコメント'], COMMENT_BODY],
+] as const) {
+  test(`an edit after a lost response leaves one comment: ${buttonName}`, async ({
+    createUser,
+    openApp,
+  }) => {
+    const user = await createUser();
+    const post = await user.api.post('/posts', {body: POST_BODY});
+    const page = await openApp(user);
+    await navigateTo(page, 'PostDetail', {postId: post.id});
+    await getCommentField(page).fill('編集前のコメント');
+    await submitWithLostResponse(page, '送信', '**/comments');
+
+    await getCommentField(page).fill(COMMENT_BODY);
+    await pressButton(page, '送信');
+    await pressButton(page, buttonName);
+
+    await expect(getCommentField(page)).toHaveValue(expectedText);
+    await expect(page.getByTestId('comment')).toHaveText([
+      new RegExp(expectedBodies[0]),
+    ]);
+    const {items} = await user.api.get(`/posts/${post.id}/comments`);
+    expect(items.map(comment => comment.body)).toEqual(expectedBodies);
+  });
+}
 
 test('a new post waits behind the pill, even when the feed reloads', async ({
   createUser,

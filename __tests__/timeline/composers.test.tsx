@@ -4,6 +4,7 @@ import * as authorRow from '../../src/screens/timeline/components/AuthorRow';
 import {PostComposerScreen} from '../../src/screens/timeline/PostComposerScreen';
 import {PostDetailScreen} from '../../src/screens/timeline/PostDetailScreen';
 import {TimelineScreen} from '../../src/screens/timeline/TimelineScreen';
+import {usePostDraftStore} from '../../src/store/timeline';
 import {createErrorResponse, mockApi, renderScreen} from '../support';
 
 const author = {
@@ -100,7 +101,7 @@ describe('comment composer', () => {
     expect(screen.getByDisplayValue('ありがとう')).toBeTruthy();
   });
 
-  it('reuses client_id for a retry and replaces it after an edit', async () => {
+  it('reuses client_id until a response arrives, even after an edit', async () => {
     const requests = mockApi({
       ...THREAD_ROUTES,
       'POST /posts/post-1/comments': () =>
@@ -121,11 +122,65 @@ describe('comment composer', () => {
 
     const [originalId, retryId, editedId] = getClientIds();
     expect(retryId).toBe(originalId);
-    expect(editedId).not.toBe(originalId);
+    expect(editedId).toBe(originalId);
   });
 });
 
 describe('post composer', () => {
+  const EDITED_BODY = '今季初現地です';
+  const CONFLICT_TITLE = '編集前の内容がすでに公開されています';
+
+  /** Renders a stored draft whose earlier attempt, `client-1`, got no response. */
+  function renderRetriedDraft(getEarlierResponse: () => unknown) {
+    const requests = mockApi({
+      'POST /posts': ({body}) =>
+        body.client_id === 'client-1'
+          ? getEarlierResponse()
+          : {...post, id: 'post-2', body: body.body},
+      'DELETE /posts/post-1': () => new Response(null, {status: 204}),
+    });
+    usePostDraftStore.setState({
+      body: EDITED_BODY,
+      clubId: post.club_id,
+      submissionKey: {clientId: 'client-1'},
+    });
+    renderScreen(PostComposerScreen);
+    pressButton('投稿する');
+    return () => requests.map(({route}) => route);
+  }
+
+  it('keeps the edit and the earlier post until the user decides', async () => {
+    const listRoutes = renderRetriedDraft(() => post);
+
+    await screen.findByText(CONFLICT_TITLE);
+
+    expect(usePostDraftStore.getState().body).toBe(EDITED_BODY);
+    expect(listRoutes()).toEqual(['POST /posts']);
+  });
+
+  it('deletes the earlier post after its replacement is stored', async () => {
+    const listRoutes = renderRetriedDraft(() => post);
+    await screen.findByText(CONFLICT_TITLE);
+
+    pressButton('編集後の内容に置き換える');
+
+    await waitFor(() => expect(usePostDraftStore.getState().body).toBe(''));
+    expect(listRoutes()).toEqual([
+      'POST /posts',
+      'POST /posts',
+      'DELETE /posts/post-1',
+    ]);
+  });
+
+  it('posts with a new client_id when the earlier post was deleted', async () => {
+    const listRoutes = renderRetriedDraft(() =>
+      createErrorResponse(404, {code: 'not_found'}),
+    );
+
+    await waitFor(() => expect(usePostDraftStore.getState().body).toBe(''));
+    expect(listRoutes()).toEqual(['POST /posts', 'POST /posts']);
+  });
+
   it.each([
     [
       '281 characters',

@@ -12,6 +12,8 @@ interface ChipProps {
   role?: 'button' | 'checkbox' | 'radio';
   icon?: IconName;
   leading?: ReactNode;
+  trailing?: ReactNode;
+  trailingIcon?: IconName;
   /** Shows only `icon`; `label` remains the accessibility label. */
   isLabelHidden?: boolean;
   isDisabled?: boolean;
@@ -24,6 +26,8 @@ export function Chip({
   role = isSelected === undefined ? 'button' : 'checkbox',
   icon,
   leading,
+  trailing,
+  trailingIcon,
   isLabelHidden = false,
   isDisabled = false,
 }: ChipProps): ReactElement {
@@ -52,6 +56,8 @@ export function Chip({
             {label}
           </Text>
         )}
+        {trailing}
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
       </View>
     </Pressable>
   );

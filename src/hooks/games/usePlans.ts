@@ -24,9 +24,9 @@ function getRecentStart(): IsoDate {
   return getMonthStart(getJstToday(), -RECENT_MONTH_COUNT);
 }
 
-async function fetchPlans(
+export async function fetchPlans(
   query: {from: IsoDate; to?: IsoDate},
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<Plan[]> {
   const request = api.GET('/attendance-plans', {params: {query}, signal});
   return (await unwrapResponse(request)).items;
@@ -66,28 +66,29 @@ function replaceCachedPlan(planId: string, replacements: Plan[]): void {
 }
 
 /** Updates the plan `planId`, or creates one when it is undefined. */
-export function useSavePlan(
+export async function savePlan(
   planId: string | undefined,
-): UseMutationResult<Plan, Error, Schemas['PlanRequest']> {
-  return useMutation({
-    mutationFn: body =>
-      unwrapResponse(
-        planId === undefined
-          ? api.POST('/attendance-plans', {body})
-          : api.PUT('/attendance-plans/{plan_id}', {
-              params: {path: {plan_id: planId}},
-              body,
-            }),
-      ),
-    onSuccess: plan => replaceCachedPlan(plan.id, [plan]),
-    onError: error => {
-      if (hasErrorCode(error, 'fixture_postponed')) {
-        void invalidateRoots('fixtures');
-      } else if (hasErrorCode(error, 'plan_already_exists')) {
-        void invalidateRoots('plans');
-      }
-    },
-  });
+  body: Schemas['PlanRequest'],
+): Promise<Plan> {
+  try {
+    const plan = await unwrapResponse(
+      planId === undefined
+        ? api.POST('/attendance-plans', {body})
+        : api.PUT('/attendance-plans/{plan_id}', {
+            params: {path: {plan_id: planId}},
+            body,
+          }),
+    );
+    replaceCachedPlan(plan.id, [plan]);
+    return plan;
+  } catch (error) {
+    if (hasErrorCode(error, 'fixture_postponed')) {
+      void invalidateRoots('fixtures');
+    } else if (hasErrorCode(error, 'plan_already_exists')) {
+      void invalidateRoots('plans');
+    }
+    throw error;
+  }
 }
 
 export function useDeletePlan(): UseMutationResult<void, Error, string> {

@@ -1,5 +1,6 @@
 import type {Schemas} from '../../services/api/types';
 import {toLookupKey} from '../../utils/text';
+import type {GameValues} from '../../validation/game';
 
 type Venue = Schemas['Venue'];
 
@@ -19,4 +20,17 @@ export function searchVenues(venues: Venue[], text: string): Venue[] {
   return venues.filter(venue =>
     listLookupKeys(venue).some(name => name.includes(key)),
   );
+}
+
+/** True when `game` is the game that the server stores for `values`. */
+export function isSelectedGame(
+  game: Schemas['Game'],
+  values: GameValues,
+  venues: Venue[],
+): boolean {
+  if (game.date !== values.date || game.fixture_id !== values.fixture_id) {
+    return false;
+  }
+  const venueName = findVenue(venues, values.venue)?.name ?? values.venue;
+  return game.fixture_id !== null || game.venue === venueName;
 }

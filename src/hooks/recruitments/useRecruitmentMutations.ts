@@ -3,6 +3,7 @@ import {hasErrorCode} from '../../services/api/ApiError';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {queryClient} from '../../store/queryClient';
+import type {RecruitmentValues} from '../../validation/recruitment';
 import {invalidateRoots} from '../queryKeys';
 import {getRecruitmentKey} from './useRecruitments';
 
@@ -13,34 +14,34 @@ function storeRecruitment(recruitment: Recruitment): void {
   void invalidateRoots('recruitments');
 }
 
-export function useCreateRecruitment(): UseMutationResult<
-  Recruitment,
-  Error,
-  Schemas['RecruitmentRequest']
-> {
-  return useMutation({
-    mutationFn: body => unwrapResponse(api.POST('/recruitments', {body})),
-    onSuccess: storeRecruitment,
-    onError: error => {
-      if (hasErrorCode(error, 'fixture_postponed')) {
-        void invalidateRoots('fixtures');
-      }
-    },
+export async function createRecruitment(
+  values: RecruitmentValues,
+  clientId: string,
+): Promise<Recruitment> {
+  try {
+    const body = {...values, client_id: clientId};
+    const recruitment = await unwrapResponse(api.POST('/recruitments', {body}));
+    storeRecruitment(recruitment);
+    return recruitment;
+  } catch (error) {
+    if (hasErrorCode(error, 'fixture_postponed')) {
+      void invalidateRoots('fixtures');
+    }
+    throw error;
+  }
+}
+
+export async function closeRecruitment(recruitmentId: string): Promise<void> {
+  const request = api.POST('/recruitments/{recruitment_id}/close', {
+    params: {path: {recruitment_id: recruitmentId}},
   });
+  storeRecruitment(await unwrapResponse(request));
 }
 
 export function useCloseRecruitment(
   recruitmentId: string,
-): UseMutationResult<Recruitment, Error, void> {
-  return useMutation({
-    mutationFn: () =>
-      unwrapResponse(
-        api.POST('/recruitments/{recruitment_id}/close', {
-          params: {path: {recruitment_id: recruitmentId}},
-        }),
-      ),
-    onSuccess: storeRecruitment,
-  });
+): UseMutationResult<void, Error, void> {
+  return useMutation({mutationFn: () => closeRecruitment(recruitmentId)});
 }
 
 export function useSaveMeetingNote(

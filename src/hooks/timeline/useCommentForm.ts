@@ -1,23 +1,21 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useRef} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {api, unwrapResponse} from '../../services/api/client';
-import {
-  resolveSubmissionKey,
-  type SubmissionKey,
-} from '../../services/submissionKey';
 import {queryClient} from '../../store/queryClient';
 import {commentSchema, type CommentValues} from '../../validation/timeline';
 import {updateCachedPages} from '../cachedPages';
 import type {CursorPages} from '../useCursorQuery';
 import {useFormSubmit, type FormSubmit} from '../useFormSubmit';
+import {useSubmission, type SubmissionConflict} from '../useSubmission';
 import {getCommentsKey, getPostKey, type Comment} from './timelineCache';
+import {deleteComment} from './useDeletion';
 
 /** Where a sent comment is shown: first while later comments are still unloaded, else last. */
 export type CommentPosition = 'first' | 'last';
 
 interface CommentForm extends FormSubmit {
   form: UseFormReturn<CommentValues>;
+  conflict: SubmissionConflict;
 }
 
 async function insertCachedComment(comment: Comment): Promise<CommentPosition> {
@@ -48,28 +46,37 @@ export function useCommentForm(
     resolver: zodResolver(commentSchema),
     defaultValues: {body: ''},
   });
-  const submissionKeyRef = useRef<SubmissionKey | null>(null);
 
-  async function sendComment(values: CommentValues): Promise<void> {
-    const submittedText = form.getValues('body');
-    submissionKeyRef.current = resolveSubmissionKey(
-      submissionKeyRef.current,
-      values,
-    );
+  async function createComment(
+    values: CommentValues,
+    clientId: string,
+  ): Promise<Comment> {
     const comment = await unwrapResponse(
       api.POST('/posts/{post_id}/comments', {
         params: {path: {post_id: postId}},
-        body: {...values, client_id: submissionKeyRef.current.clientId},
+        body: {...values, client_id: clientId},
       }),
     ).finally(() => {
       // Updates the comment count, or reveals that the post was deleted.
       void queryClient.invalidateQueries({queryKey: getPostKey(postId)});
     });
-    submissionKeyRef.current = null;
-    // Text that was typed during the request stays in the field.
-    form.setValue('body', form.getValues('body').replace(submittedText, ''));
     onSent(await insertCachedComment(comment));
+    return comment;
   }
 
-  return {form, ...useFormSubmit(form, sendComment)};
+  const {submitContent, conflict} = useSubmission({
+    createItem: createComment,
+    removeItem: comment => deleteComment(postId, comment.id),
+    hasContent: (comment, values) => comment.body === values.body,
+  });
+
+  async function sendComment(values: CommentValues): Promise<void> {
+    const submittedText = form.getValues('body');
+    if ((await submitContent(values)) !== null) {
+      // Text that was typed during the request stays in the field.
+      form.setValue('body', form.getValues('body').replace(submittedText, ''));
+    }
+  }
+
+  return {form, conflict, ...useFormSubmit(form, sendComment)};
 }

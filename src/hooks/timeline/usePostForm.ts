@@ -2,7 +2,6 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, useState} from 'react';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {api, unwrapResponse} from '../../services/api/client';
-import {resolveSubmissionKey} from '../../services/submissionKey';
 import {
   clearPostDraft,
   useFeedStore,
@@ -11,15 +10,37 @@ import {
 import {postSchema, type PostValues} from '../../validation/timeline';
 import {usePhotoUploads, type PhotoUploads} from '../photos/usePhotoUploads';
 import {useFormSubmit, type FormSubmit} from '../useFormSubmit';
+import {useSubmission, type SubmissionConflict} from '../useSubmission';
 import {prependFeedPost, type Post} from './timelineCache';
+import {deletePost} from './useDeletion';
+
+type PostContent = PostValues & {photo_id: string | undefined};
 
 interface PostForm extends FormSubmit {
   form: UseFormReturn<PostValues>;
   photoUploads: PhotoUploads;
+  conflict: SubmissionConflict;
+}
+
+async function createPost(
+  content: PostContent,
+  clientId: string,
+): Promise<Post> {
+  const body = {...content, client_id: clientId};
+  const post = await unwrapResponse(api.POST('/posts', {body}));
+  prependFeedPost(post);
+  return post;
+}
+
+function hasPostContent(post: Post, content: PostContent): boolean {
+  return (
+    post.body === content.body &&
+    post.club_id === content.club_id &&
+    post.photo?.id === content.photo_id
+  );
 }
 
 function showPostInFeed(post: Post): void {
-  prependFeedPost(post);
   useFeedStore.setState(({clubId}) => ({
     clubId: clubId === post.club_id ? clubId : null,
     lastCreatedPostId: post.id,
@@ -42,6 +63,13 @@ export function usePostForm(
     draft.photo ? [draft.photo] : [],
   );
   const photo = photoUploads.photos.at(0) ?? null;
+  const {submitContent, conflict} = useSubmission({
+    createItem: createPost,
+    removeItem: post => deletePost(post.id),
+    hasContent: hasPostContent,
+    initialKey: draft.submissionKey,
+    onKeyChange: submissionKey => usePostDraftStore.setState({submissionKey}),
+  });
 
   useEffect(
     () =>
@@ -60,21 +88,13 @@ export function usePostForm(
   }, [photo]);
 
   async function sendPost(values: PostValues): Promise<void> {
-    const content = {...values, photo_id: photo?.id};
-    const submissionKey = resolveSubmissionKey(
-      usePostDraftStore.getState().submissionKey,
-      content,
-    );
-    usePostDraftStore.setState({submissionKey});
-    const post = await unwrapResponse(
-      api.POST('/posts', {
-        body: {...content, client_id: submissionKey.clientId},
-      }),
-    );
-    clearPostDraft();
-    showPostInFeed(post);
-    onPosted();
+    const post = await submitContent({...values, photo_id: photo?.id});
+    if (post !== null) {
+      clearPostDraft();
+      showPostInFeed(post);
+      onPosted();
+    }
   }
 
-  return {form, photoUploads, ...useFormSubmit(form, sendPost)};
+  return {form, photoUploads, conflict, ...useFormSubmit(form, sendPost)};
 }

@@ -1,7 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {randomUUID} from 'expo-crypto';
-import {useEffect, useState, type ReactElement} from 'react';
-import {FormProvider, useForm} from 'react-hook-form';
+import {useEffect, type ReactElement} from 'react';
+import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
@@ -9,19 +7,14 @@ import {FormTextField} from '../../components/FormTextField';
 import {Notice} from '../../components/Notice';
 import {showToast} from '../../components/showToast';
 import {StackHeader} from '../../components/StackHeader';
-import {useCreateRecruitment} from '../../hooks/recruitments/useRecruitmentMutations';
-import {useFormSubmit} from '../../hooks/useFormSubmit';
+import {useRecruitmentForm} from '../../hooks/recruitments/useRecruitmentForm';
 import type {ScreenProps} from '../../utils/navigation';
-import {createGameValues} from '../../validation/game';
-import {
-  MAX_NOTE_LENGTH,
-  recruitmentSchema,
-  type RecruitmentValues,
-} from '../../validation/recruitment';
+import {MAX_NOTE_LENGTH} from '../../validation/recruitment';
 import {GamePicker} from '../games/components/GamePicker';
 import {DiscardGuard} from '../common/DiscardGuard';
 import {FormErrorNotice} from '../common/FormErrorNotice';
 import {InvalidFieldsHint} from '../common/InvalidFieldsHint';
+import {SubmissionConflictSheet} from '../common/SubmissionConflictSheet';
 import {CapacityField} from './components/CapacityField';
 import {ConditionsField} from './components/ConditionsField';
 import {MeetingNoteField} from './components/MeetingNoteField';
@@ -31,33 +24,23 @@ export function RecruitmentFormScreen({
   navigation,
 }: ScreenProps<'RecruitmentForm'>): ReactElement {
   const {t} = useTranslation();
-  const [clientId] = useState(randomUUID);
-  const create = useCreateRecruitment();
-  const form = useForm<RecruitmentValues>({
-    resolver: zodResolver(recruitmentSchema),
-    defaultValues: {
-      ...createGameValues(route.params),
-      capacity: 1,
-      conditions: [],
-      note: '',
-      meeting_note: '',
-    },
-  });
-  const recruitmentId = create.data?.id;
+  const {
+    form,
+    conflict,
+    recruitmentId,
+    submitForm,
+    isPending,
+    hasFieldError,
+    formError,
+  } = useRecruitmentForm(route.params);
+  const isCreated = recruitmentId !== null;
 
   useEffect(() => {
-    if (recruitmentId !== undefined) {
+    if (recruitmentId !== null) {
+      showToast({type: 'success', message: t('recruitments.form.posted')});
       navigation.replace('RecruitmentDetail', {recruitmentId});
     }
-  }, [recruitmentId, navigation]);
-
-  const {submitForm, hasFieldError, formError} = useFormSubmit(
-    form,
-    async values => {
-      await create.mutateAsync({...values, client_id: clientId});
-      showToast({type: 'success', message: t('recruitments.form.posted')});
-    },
-  );
+  }, [recruitmentId, navigation, t]);
 
   return (
     <FormScreen
@@ -68,7 +51,7 @@ export function RecruitmentFormScreen({
           <FormErrorNotice error={formError} />
           <Button
             label={t('recruitments.form.submit')}
-            isPending={create.isPending || create.isSuccess}
+            isPending={isPending || isCreated}
             onPress={submitForm}
           />
         </>
@@ -88,7 +71,12 @@ export function RecruitmentFormScreen({
         <MeetingNoteField />
       </FormProvider>
       <Notice icon="ticket" message={t('recruitments.ticketRule')} />
-      <DiscardGuard hasChanges={form.formState.isDirty && !create.isSuccess} />
+      <SubmissionConflictSheet
+        itemType="recruitment"
+        conflict={conflict}
+        submitForm={submitForm}
+      />
+      <DiscardGuard hasChanges={form.formState.isDirty && !isCreated} />
     </FormScreen>
   );
 }

@@ -1,25 +1,26 @@
 import type {ReactElement} from 'react';
-import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Avatar} from '../../components/Avatar';
 import {Button} from '../../components/Button';
-import {ClubBadge} from '../../components/ClubBadge';
+import {Card} from '../../components/Card';
 import {FormScreen} from '../../components/FormScreen';
-import {FormTextField} from '../../components/FormTextField';
+import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Notice} from '../../components/Notice';
-import {SelectField} from '../../components/SelectField';
 import {showToast} from '../../components/showToast';
 import {StackHeader} from '../../components/StackHeader';
-import {useMe} from '../../hooks/session/useMe';
+import {Text} from '../../components/Text';
+import {usePhotoUser} from '../../hooks/session/usePhotoUser';
 import {usePostForm} from '../../hooks/timeline/usePostForm';
 import {ApiError} from '../../services/api/ApiError';
 import type {ScreenProps} from '../../utils/navigation';
-import {MAX_POST_LENGTH} from '../../validation/timeline';
 import {FormErrorNotice} from '../common/FormErrorNotice';
 import {PhotoPermissionSheet} from '../common/PhotoPermissionSheet';
+import {SubmissionConflictSheet} from '../common/SubmissionConflictSheet';
 import {PhotoAttachment} from './components/PhotoAttachment';
-import {useOrderedClubs} from '../common/useOrderedClubs';
+import {PostBodyInput} from './components/PostBodyInput';
+import {TopicChip} from './components/TopicChip';
 
 /** The server purges an upload after 24 hours, which a stored draft can outlast. */
 function isExpiredPhotoError(error: unknown): boolean {
@@ -31,16 +32,9 @@ export function PostComposerScreen({
   route,
 }: ScreenProps<'PostComposer'>): ReactElement {
   const {t} = useTranslation();
-  const clubs = useOrderedClubs();
-  const ownClubId = useMe().data?.profile?.club_id;
-  const {form, photoUploads, submitForm, isPending, formError} = usePostForm(
-    route.params?.clubId ?? ownClubId,
-    handlePosted,
-  );
-  const {field: clubField} = useController({
-    control: form.control,
-    name: 'club_id',
-  });
+  const author = usePhotoUser();
+  const {form, photoUploads, conflict, submitForm, isPending, formError} =
+    usePostForm(route.params?.clubId ?? author?.club_id, handlePosted);
 
   function handlePosted(): void {
     showToast({type: 'success', message: t('timeline.composer.posted')});
@@ -78,30 +72,30 @@ export function PostComposerScreen({
           </View>
         </>
       }>
-      <FormTextField
-        control={form.control}
-        name="body"
-        multiline
-        autoFocus
-        readOnly={isPending}
-        label={t('timeline.composer.bodyLabel')}
-        placeholder={t('timeline.composer.placeholder')}
-        hint={t('timeline.composer.hint')}
-        characterLimit={MAX_POST_LENGTH}
-      />
-      <SelectField
-        label={t('timeline.composer.topicLabel')}
-        options={clubs.map(club => ({
-          value: club.id,
-          label: club.name,
-          leading: <ClubBadge clubId={club.id} size={24} />,
-        }))}
-        value={clubField.value}
-        onChange={clubField.onChange}
-        isDisabled={isPending}
-      />
-      <PhotoAttachment photoUploads={photoUploads} isDisabled={isPending} />
+      <View className="gap-2">
+        <Card className="gap-3 p-4">
+          <View className="flex-row items-center gap-3">
+            {author && <Avatar user={author} size={44} />}
+            <View className="shrink">
+              <TopicChip control={form.control} isDisabled={isPending} />
+            </View>
+          </View>
+          <PostBodyInput control={form.control} isReadOnly={isPending} />
+          <PhotoAttachment photoUploads={photoUploads} isDisabled={isPending} />
+        </Card>
+        <View className="flex-row items-center gap-1.5 px-2">
+          <Icon name="globe" size={16} color="text-muted" />
+          <Text variant="caption" color="text-muted" className="shrink">
+            {t('timeline.composer.hint')}
+          </Text>
+        </View>
+      </View>
       <PhotoPermissionSheet photoUploads={photoUploads} />
+      <SubmissionConflictSheet
+        itemType="post"
+        conflict={conflict}
+        submitForm={submitForm}
+      />
     </FormScreen>
   );
 }

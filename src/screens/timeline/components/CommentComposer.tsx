@@ -10,6 +10,7 @@ import {
 import {MAX_COMMENT_LENGTH} from '../../../validation/timeline';
 import {DiscardGuard} from '../../common/DiscardGuard';
 import {FormErrorNotice} from '../../common/FormErrorNotice';
+import {SubmissionConflictSheet} from '../../common/SubmissionConflictSheet';
 
 interface CommentComposerProps {
   postId: string;
@@ -22,7 +23,7 @@ export function CommentComposer({
   onSent,
 }: CommentComposerProps): ReactElement {
   const {t} = useTranslation();
-  const {form, submitForm, isPending, formError} = useCommentForm(
+  const {form, conflict, submitForm, isPending, formError} = useCommentForm(
     postId,
     onSent,
   );
@@ -45,6 +46,11 @@ export function CommentComposer({
         error={hasText ? errorText : undefined}>
         <FormErrorNotice error={formError} />
       </ComposerBar>
+      <SubmissionConflictSheet
+        itemType="comment"
+        conflict={conflict}
+        submitForm={submitForm}
+      />
       <DiscardGuard hasChanges={hasText} />
     </>
   );
