@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {
   captureScreen,
   expect,
@@ -9,10 +10,16 @@ import {
 } from '../support';
 import {purchasePlan} from '../support/membership';
 
+/** The dev store's button becomes transparent, but still takes presses. */
+async function openMembership(page: Page): Promise<void> {
+  await navigateTo(page, 'Membership');
+  await page.addStyleTag({content: '[aria-label="Dev store"] {opacity: 0}'});
+}
+
 test('membership', async ({createUser, openApp}) => {
   const user = await createUser({like_balance: 4});
   const page = await openApp(user);
-  await navigateTo(page, 'Membership');
+  await openMembership(page);
   await captureScreen(page, 'membership-none');
   await pressButton(page, 'Dev store');
   await page.getByRole('radio', {name: 'Fails'}).click();
@@ -26,7 +33,7 @@ test('membership', async ({createUser, openApp}) => {
   for (const event of ['cancel', 'grace', 'expire']) {
     await user.api.post('/dev/store/events', {event});
     await restartApp(page);
-    await navigateTo(page, 'Membership');
+    await openMembership(page);
     await captureScreen(page, `membership-${event}`);
   }
 });

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {useMe} from '../../hooks/session/useMe';
 import {useServices} from '../../services/appServices';
-import {LegalLinks} from './components/LegalLinks';
+import {LegalLinks} from '../common/LegalLinks';
 import {MembershipFrame} from './components/MembershipFrame';
 import {StoreMembership} from './components/StoreMembership';
 
@@ -24,7 +24,7 @@ export function MembershipScreen(): ReactElement | null {
     <MembershipFrame membership={me.membership} footer={<LegalLinks />}>
       <EmptyState
         isCompact
-        illustration="wallet"
+        illustration="storeUnavailable"
         title={t('membership.unavailable.title')}
         message={t(
           me.membership.has_paid_entitlement

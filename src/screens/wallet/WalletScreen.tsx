@@ -28,7 +28,7 @@ export function WalletScreen(): ReactElement {
         header={
           <>
             <BalanceCard />
-            <Text role="heading" variant="heading" className="pt-2">
+            <Text role="heading" variant="heading" className="px-1 pt-3">
               {t('wallet.history')}
             </Text>
           </>

@@ -17,7 +17,7 @@ const BENEFITS = [
 export function BenefitsCard({isMember}: {isMember: boolean}): ReactElement {
   const {t} = useTranslation();
   // In a short window, the full card would push the plans out of view.
-  const isCompact = useWindowClass().isShort;
+  const {isShort: isCompact, isNarrow} = useWindowClass();
 
   return (
     <Card
@@ -35,8 +35,13 @@ export function BenefitsCard({isMember}: {isMember: boolean}): ReactElement {
       </Text>
       {BENEFITS.map(({name, icon}) => (
         <View key={name} className="flex-row items-center gap-2.5">
-          <Icon name={icon} size={18} color="premium" />
-          <Text className="flex-1">{t(`membership.benefits.${name}`)}</Text>
+          <Icon name={icon} variant="Bold" size={18} color="premium" />
+          <Text
+            variant={isNarrow ? 'label' : 'body'}
+            weight="regular"
+            className="flex-1">
+            {t(`membership.benefits.${name}`)}
+          </Text>
         </View>
       ))}
     </Card>

@@ -21,15 +21,19 @@ export function MembershipFrame({
   children,
 }: MembershipFrameProps): ReactElement {
   const {t} = useTranslation();
+  const statusCard = <StatusCard membership={membership} />;
+  // The free plan's status would push the offer out of view.
+  const isStatusLast = membership.state === 'none';
 
   return (
     <ScrollScreen
       header={<StackHeader title={t('membership.title')} />}
       footer={footer}
       onRefresh={() => invalidateRoots('me', 'membership')}>
-      <StatusCard membership={membership} />
+      {!isStatusLast && statusCard}
       <BenefitsCard isMember={membership.has_paid_entitlement} />
       {children}
+      {isStatusLast && statusCard}
     </ScrollScreen>
   );
 }

@@ -6,6 +6,7 @@ import {Icon} from '../../../components/Icon';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
+import {COMPACT_FONT_SCALE} from '../../../components/theme/typography';
 import type {
   MembershipPlan,
   StorePlan,
@@ -17,7 +18,7 @@ import {
   PLAN_MONTH_COUNTS,
 } from '../../../services/billing/plans';
 
-const GRID_CLASS_NAME = 'flex-row flex-wrap gap-3';
+const GRID_CLASS_NAME = 'flex-row flex-wrap gap-x-3 gap-y-4 pt-1';
 const CELL_CLASS_NAME = 'grow basis-[40%] rounded-card';
 
 interface PlanGridProps {
@@ -57,19 +58,14 @@ export function PlanGrid({
                 ? 'border-2 border-inverse p-[13px]'
                 : 'border border-border p-3.5'
             }`}>
-            <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-x-1">
-              <Text variant="label">
-                {t('membership.duration', {count: PLAN_MONTH_COUNTS[plan]})}
-              </Text>
-              {savingPercent > 0 && (
-                <Tag
-                  tone="premium"
-                  label={t('membership.saving', {percent: savingPercent})}
-                />
-              )}
-            </View>
+            <Text variant="label">
+              {t('membership.duration', {count: PLAN_MONTH_COUNTS[plan]})}
+            </Text>
             <View className="flex-row items-center justify-between">
-              <Text variant="title" className="shrink">
+              <Text
+                variant="title"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                className="shrink">
                 {formatPrice(price, currencyCode)}
               </Text>
               {isSelected && <Icon name="check" />}
@@ -79,6 +75,15 @@ export function PlanGrid({
                 price: formatPrice(getMonthlyPrice(storePlan), currencyCode),
               })}
             </Text>
+            {savingPercent > 0 && (
+              <View className="absolute -top-2.5 right-2">
+                <Tag
+                  tone="premium"
+                  label={t('membership.saving', {percent: savingPercent})}
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+                />
+              </View>
+            )}
           </Pressable>
         );
       })}
@@ -90,7 +95,7 @@ export function PlanGridSkeleton(): ReactElement {
   return (
     <SkeletonGroup className={GRID_CLASS_NAME}>
       {Object.keys(PLAN_MONTH_COUNTS).map(plan => (
-        <Skeleton key={plan} className={`${CELL_CLASS_NAME} h-[102px]`} />
+        <Skeleton key={plan} className={`${CELL_CLASS_NAME} h-24`} />
       ))}
     </SkeletonGroup>
   );

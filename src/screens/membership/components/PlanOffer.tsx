@@ -37,7 +37,7 @@ export function PlanOffer({
     return (
       <EmptyState
         isCompact
-        illustration="wallet"
+        illustration="storeUnavailable"
         title={t('membership.unavailable.title')}
         message={t(
           catalog.data.canMakePayments

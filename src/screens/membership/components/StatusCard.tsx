@@ -6,6 +6,7 @@ import {Card} from '../../../components/Card';
 import {Notice} from '../../../components/Notice';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
+import {useWindowClass} from '../../../components/useWindowClass';
 import type {Schemas} from '../../../services/api/types';
 import {formatFullDate, getJstToday, toJstDate} from '../../../utils/dates';
 import {PLAN_MONTH_COUNTS} from '../../../services/billing/plans';
@@ -25,11 +26,16 @@ function DateRow({
   instant: string;
 }): ReactElement {
   const {t} = useTranslation();
+  const variant = useWindowClass().isNarrow ? 'label' : 'body';
 
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 border-t border-border pt-3">
-      <Text color="text-muted">{label}</Text>
-      <Text weight="bold">{formatFullDate(toJstDate(instant), t)}</Text>
+      <Text variant={variant} weight="regular" color="text-muted">
+        {label}
+      </Text>
+      <Text variant={variant} weight="bold">
+        {formatFullDate(toJstDate(instant), t)}
+      </Text>
     </View>
   );
 }
@@ -40,6 +46,7 @@ export function StatusCard({
   membership: Schemas['MembershipStatus'];
 }): ReactElement {
   const {t} = useTranslation();
+  const {isNarrow} = useWindowClass();
   const {
     state,
     plan,
@@ -77,7 +84,7 @@ export function StatusCard({
     <Card glow="premium" className="gap-3 p-5">
       <MemberLabel />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
           {t('membership.planName', {months: PLAN_MONTH_COUNTS[plan]})}
         </Text>
         <View>

@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../../components/Button';
+import {Button, type ButtonProps} from '../../../components/Button';
+import {TextLink} from '../../../components/TextLink';
 import {useIsOnline} from '../../../components/useIsOnline';
 import {usePurchaseFlow} from '../../../hooks/membership/usePurchaseFlow';
 import {useStoreCatalog} from '../../../hooks/membership/useStoreCatalog';
@@ -13,7 +14,7 @@ import type {
 } from '../../../services/billing/BillingService';
 import type {PurchaseAction} from '../../../services/billing/purchaseActions';
 import {formatPrice, PLAN_MONTH_COUNTS} from '../../../services/billing/plans';
-import {LegalLinks} from './LegalLinks';
+import {LegalLinks} from '../../common/LegalLinks';
 import {MemberActions} from './MemberActions';
 import {MembershipFrame} from './MembershipFrame';
 import {PlanOffer} from './PlanOffer';
@@ -21,6 +22,8 @@ import {PurchaseNotice} from './PurchaseNotice';
 import {WelcomeSheet} from './WelcomeSheet';
 
 const DEFAULT_PLAN: MembershipPlan = 'm3';
+
+type ActionProps = Pick<ButtonProps, 'isPending' | 'isDisabled' | 'onPress'>;
 
 interface StoreMembershipProps {
   billing: BillingService;
@@ -45,21 +48,21 @@ export function StoreMembership({
   const unfinishedTokens = catalog.data?.unfinishedPurchaseTokens ?? [];
   const hasUnfinishedPurchase = unfinishedTokens.length > 0;
 
+  function getActionProps(action: PurchaseAction): ActionProps {
+    const isPending = flow.isPending && flow.variables.type === action.type;
+    return {
+      isPending,
+      isDisabled: !isOnline || (flow.isPending && !isPending),
+      onPress: () => flow.mutate(action),
+    };
+  }
+
   function renderActionButton(
     label: string,
     action: PurchaseAction,
   ): ReactElement {
-    const isRestore = action.type === 'restore';
-    const isPending = flow.isPending && flow.variables.type === action.type;
     return (
-      <Button
-        label={label}
-        variant={isRestore ? 'text' : 'inverse'}
-        size={isRestore ? 'small' : 'regular'}
-        isPending={isPending}
-        isDisabled={!isOnline || (flow.isPending && !isPending)}
-        onPress={() => flow.mutate(action)}
-      />
+      <Button variant="inverse" label={label} {...getActionProps(action)} />
     );
   }
 
@@ -97,7 +100,11 @@ export function StoreMembership({
           />
           {renderPrimaryButton()}
           <LegalLinks>
-            {renderActionButton(t('membership.restore'), {type: 'restore'})}
+            <TextLink
+              role="button"
+              label={t('membership.restore')}
+              {...getActionProps({type: 'restore'})}
+            />
           </LegalLinks>
         </>
       }>
