@@ -17,6 +17,7 @@ import {
   openRecruitments,
   waitForCachedText,
 } from './support/games';
+import {submitWithLostResponse} from './support/lostResponse';
 
 const NOTE = '開幕戦をいっしょに';
 const MEETING_NOTE = '17時に北口の時計の前で';
@@ -64,6 +65,72 @@ test('acceptance check 9: accepting the only applicant fills the recruitment and
   const {items} = await owner.api.get('/conversations');
   expect(items[0].open_reason).toBe('recruitment');
   expect((await owner.api.get('/me')).like_balance).toBe(0);
+});
+
+test('a retry after a lost response opens the stored recruitment', async ({
+  createUser,
+  openApp,
+}) => {
+  const owner = await createUser();
+  const page = await openApp(owner);
+  await openRecruitments(page);
+  await navigateTo(page, 'RecruitmentForm', {
+    date: OPENING_DATE,
+    venue: '甲子園',
+  });
+  await submitWithLostResponse(page, 'この内容で募集する', '**/recruitments');
+
+  await pressButton(page, 'この内容で募集する');
+
+  await expect(getVisibleText(page, 'あなたの募集')).toBeVisible();
+  const {items} = await owner.api.get('/me/recruitments?role=owner');
+  expect(items).toHaveLength(1);
+});
+
+test('an edit after a lost response replaces the recruitment', async ({
+  createUser,
+  openApp,
+}) => {
+  const owner = await createUser();
+  const page = await openApp(owner);
+  await openRecruitments(page);
+  await navigateTo(page, 'RecruitmentForm', {
+    date: OPENING_DATE,
+    venue: '甲子園',
+  });
+  await submitWithLostResponse(page, 'この内容で募集する', '**/recruitments');
+
+  await page.getByRole('textbox', {name: /ひとこと/}).fill(NOTE);
+  await pressButton(page, 'この内容で募集する');
+  await pressButton(page, '編集後の内容に置き換える');
+
+  await expect(getVisibleText(page, 'あなたの募集')).toBeVisible();
+  const {items} = await owner.api.get('/me/recruitments?role=owner');
+  const openItems = items.filter(({state}) => state === 'open');
+  expect(openItems.map(({note}) => note)).toEqual([NOTE]);
+});
+
+test('at 320 x 568, the empty list has one create button, clear of the tab bar', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser());
+  await page.setViewportSize({width: 320, height: 568});
+  await page.route(/\/recruitments\?/, route =>
+    route.fulfill({
+      headers: {'Access-Control-Allow-Origin': '*'},
+      json: {items: [], next_cursor: null},
+    }),
+  );
+
+  await openRecruitments(page);
+
+  await expect(getVisibleText(page, '募集はまだありません')).toBeVisible();
+  const button = await page
+    .getByRole('button', {name: '同行者を募集する'})
+    .boundingBox();
+  const tab = await page.getByRole('tab', {name: '観戦'}).boundingBox();
+  expect(button!.y + button!.height).toBeLessThan(tab!.y);
 });
 
 test('club, date and condition filters narrow the list', async ({

@@ -15,6 +15,7 @@ import {
   openSchedule,
   waitForCachedText,
 } from './support/games';
+import {submitWithLostResponse} from './support/lostResponse';
 
 // 00:30 JST on 26 March is still 25 March in UTC and in Los Angeles.
 const HALF_PAST_MIDNIGHT = '2027-03-26T00:30:00+09:00';
@@ -107,6 +108,89 @@ test('a date picked on a device in Los Angeles is stored as picked', async ({
 
   const {items} = await user.api.get('/attendance-plans');
   expect(items[0].game.date).toBe(OPENING_DATE);
+});
+
+for (const date of [OPENING_DATE, '2027-03-27']) {
+  test(`an edit after a lost response leaves one plan, on ${date}`, async ({
+    createUser,
+    openApp,
+  }) => {
+    const user = await createUser();
+    const page = await openApp(user);
+    await openSchedule(page);
+    await navigateTo(page, 'PlanForm', {date: OPENING_DATE, venue: '甲子園'});
+    await submitWithLostResponse(page, '保存する', '**/attendance-plans');
+
+    await choosePlanDate(page, date);
+    await page.getByRole('checkbox', {name: 'ライト外野'}).click();
+    await savePlan(page);
+
+    const {items} = await user.api.get('/attendance-plans');
+    expect(items).toMatchObject([{game: {date}, seat_area: 'ライト外野'}]);
+  });
+}
+
+for (const [distance, expectedDate] of [
+  [-120, /^4月1日/],
+  [120, /^2月1日/],
+] as const) {
+  test(`a swipe of ${distance} points on the calendar changes the month`, async ({
+    createUser,
+    openApp,
+  }) => {
+    const page = await openApp(await createUser());
+    await openSchedule(page);
+    const day = (await page
+      .getByRole('radio', {name: /^3月17日/})
+      .boundingBox())!;
+
+    await page.mouse.move(day.x + 20, day.y + 20);
+    await page.mouse.down();
+    await page.mouse.move(day.x + 20 + distance, day.y + 20, {steps: 10});
+    await page.mouse.up();
+
+    await expect(page.getByRole('radio', {name: expectedDate})).toBeChecked();
+  });
+}
+
+for (const [now, expectedLabel] of [
+  [OPENING_WEEK_NOW, 'あと3日'],
+  ['2027-03-25T23:30:00+09:00', '明日'],
+  [HALF_PAST_MIDNIGHT, '今日'],
+]) {
+  test(`at ${now}, the ticket counts down to its game`, async ({
+    createUser,
+    openApp,
+  }) => {
+    const user = await createUser();
+    await user.api.post('/attendance-plans', OPENING_GAME);
+    const page = await openApp(user);
+
+    await openSchedule(page, now);
+
+    await expect(page.getByRole('button', {name: /阪神.*広島/})).toContainText(
+      expectedLabel,
+    );
+  });
+}
+
+test('at 320 x 568, pressing a day brings its plan into view', async ({
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser();
+  await user.api.post('/attendance-plans', OPENING_GAME);
+  const page = await openApp(user);
+  await page.setViewportSize({width: 320, height: 568});
+  await openSchedule(page);
+
+  await page.getByRole('radio', {name: /^3月26日/}).click();
+
+  const tab = (await page.getByRole('tab', {name: '観戦'}).boundingBox())!;
+  const venue = getVisibleText(page, '京セラドーム大阪');
+  await expect
+    .poll(async () => (await venue.boundingBox())!.y)
+    .toBeLessThan(tab.y - 24);
 });
 
 test('an edit shows on the ticket', async ({createUser, openApp}) => {

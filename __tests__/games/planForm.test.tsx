@@ -106,3 +106,16 @@ it('disables saving on a date that already has a plan', async () => {
     screen.getByRole('button', {name: '保存する', disabled: true}),
   ).toBeTruthy();
 });
+
+it('shows a preselected game alone until the user asks for the others', async () => {
+  mockApi({'GET /fixtures': () => ({items: bundledFixtures})});
+  renderScreen(PlanFormScreen, {
+    params: {date: OPENING_DATE, fixtureId: '20270326-T-C'},
+  });
+  await screen.findByRole('radio', {name: '阪神 vs 広島', checked: true});
+  expect(screen.getAllByRole('radio', {name: / vs /})).toHaveLength(1);
+
+  fireEvent.press(screen.getByRole('button', {name: 'ほかの試合を選ぶ'}));
+
+  expect(screen.getAllByRole('radio', {name: / vs /})).toHaveLength(6);
+});

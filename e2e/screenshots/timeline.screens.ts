@@ -8,6 +8,7 @@ import {
   pressButton,
   test,
 } from '../support';
+import {submitWithLostResponse} from '../support/lostResponse';
 
 test('timeline', async ({demoUser, createUser, openApp, server}) => {
   const {items: posts} = await demoUser.api.get('/posts');
@@ -44,7 +45,7 @@ test('timeline', async ({demoUser, createUser, openApp, server}) => {
   await page.getByRole('radio', {name: '阪神'}).click();
   await captureScreen(page, 'timeline-empty');
 
-  await pressButton(page, '投稿を作成');
+  await pressButton(page, '投稿する');
   await captureScreen(page, 'composer');
   await page
     .getByRole('textbox', {name: '本文'})
@@ -55,4 +56,11 @@ test('timeline', async ({demoUser, createUser, openApp, server}) => {
     await createPhotoFile(page),
   );
   await captureScreen(page, 'composer-upload-failed');
+
+  await pressButton(page, '写真を取り消す');
+  await submitWithLostResponse(page, '投稿する', '**/posts');
+  await captureScreen(page, 'composer-failed');
+  await page.getByRole('textbox', {name: '本文'}).fill('今日は甲子園！');
+  await pressButton(page, '投稿する');
+  await captureScreen(page, 'composer-conflict');
 });

@@ -3,26 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Card} from './Card';
-import {ClubBadge} from './ClubBadge';
-import {useClub} from './ClubsContext';
 import {Icon, type IconName} from './Icon';
+import {Matchup} from './Matchup';
 import {Tag} from './Tag';
 import {Text} from './Text';
 import {TicketStub} from './TicketStub';
-import {useLanguage} from './useLanguage';
+import {useGameLabels, type TicketGame} from './useGameLabels';
 import {useWindowClass} from './useWindowClass';
 
-export interface TicketGame {
-  /** `YYYY-MM-DD`. */
-  date: string;
-  /** `HH:MM` or `HH:MM:SS`. */
-  start_time?: string | null;
-  home_club_id?: number | null;
-  away_club_id?: number | null;
-  status?: string | null;
-  venue: string;
-  venue_en?: string | null;
-}
+/** A pressable ticket leads to a screen that shows the whole venue. */
+const MAX_LIST_LINE_COUNT = 2;
 
 interface FixtureCardProps {
   /** Without clubs, the venue is the ticket's heading. */
@@ -32,22 +22,6 @@ interface FixtureCardProps {
   trailing?: ReactNode;
   children?: ReactNode;
   testID?: string;
-}
-
-function ClubName({clubId}: {clubId: number}): ReactElement {
-  const {isNarrow} = useWindowClass();
-
-  return (
-    <View className="max-w-full flex-row items-center gap-1">
-      <ClubBadge clubId={clubId} size={isNarrow ? 20 : 26} />
-      <Text
-        variant={isNarrow ? 'label' : 'body'}
-        weight="bold"
-        className="shrink">
-        {useClub(clubId).shortName}
-      </Text>
-    </View>
-  );
 }
 
 function Detail({icon, text}: {icon: IconName; text: string}): ReactElement {
@@ -70,7 +44,7 @@ export function FixtureCard({
 }: FixtureCardProps): ReactElement {
   const {t} = useTranslation();
   const {isNarrow} = useWindowClass();
-  const venue = (useLanguage() === 'en' && game.venue_en) || game.venue;
+  const {venue, startTime} = useGameLabels(game);
   const {home_club_id: homeClubId, away_club_id: awayClubId} = game;
 
   return (
@@ -82,28 +56,20 @@ export function FixtureCard({
         }`}>
         {homeClubId && awayClubId ? (
           <>
-            <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
-              <ClubName clubId={homeClubId} />
-              <Text variant="caption" weight="semibold" color="text-muted">
-                {t('components.versus')}
-              </Text>
-              <ClubName clubId={awayClubId} />
-            </View>
+            <Matchup homeClubId={homeClubId} awayClubId={awayClubId} />
             <View className="flex-row flex-wrap gap-x-2.5 gap-y-1">
               <Detail icon="location" text={venue} />
-              <Detail
-                icon="clock"
-                text={
-                  game.start_time?.slice(0, 'HH:MM'.length) ??
-                  t('components.startTimeUndecided')
-                }
-              />
+              <Detail icon="clock" text={startTime} />
             </View>
           </>
         ) : (
-          <View className="flex-row items-center gap-1.5">
-            <Icon name="location" color="accent-text" />
-            <Text weight="bold" className="shrink">
+          <View className="flex-row gap-1.5">
+            <Icon name="location" size={22} color="accent-text" />
+            <Text
+              isUserText
+              weight="bold"
+              numberOfLines={onPress && MAX_LIST_LINE_COUNT}
+              className="shrink">
               {venue}
             </Text>
           </View>

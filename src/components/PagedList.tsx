@@ -57,6 +57,8 @@ export interface PagedListProps<Item> {
 const LIST_PADDING = 14;
 // Content that a refresh prepends must push the list down instead of staying out of view.
 const VISIBLE_CONTENT_POSITION = {disabled: true};
+// Gives an empty or error state the free height to be centred in.
+const EMPTY_CONTENT_STYLE = {flexGrow: 1};
 
 function GroupedCell({
   isFirst,
@@ -181,6 +183,7 @@ export function PagedList<Item>({
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       contentContainerStyle={{
+        ...(items.length === 0 && EMPTY_CONTENT_STYLE),
         paddingHorizontal: LIST_PADDING,
         paddingBottom:
           bottomInset + (hasFloatingButton ? FLOATING_BUTTON_SIZE : 0),
@@ -201,7 +204,7 @@ export function PagedList<Item>({
         </View>
       }
       ListEmptyComponent={
-        <View className="px-1.5">
+        <View className="grow px-1.5">
           {hasLoaded ? (
             empty
           ) : (

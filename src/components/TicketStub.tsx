@@ -1,13 +1,12 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Svg, {Line} from 'react-native-svg';
 
 import {formatWeekday, getDateParts, type IsoDate} from '../utils/dates';
 import {ClubTint} from './ClubTint';
 import {Glow} from './Glow';
+import {Perforation} from './Perforation';
 import {Text} from './Text';
-import {useThemeColors} from './theme/ThemeProvider';
 import {COMPACT_FONT_SCALE} from './theme/typography';
 import {WEEKEND_COLORS} from './theme/weekendColors';
 import {useWindowClass} from './useWindowClass';
@@ -20,7 +19,6 @@ interface TicketStubProps {
 /** The dated end of a ticket, with its perforation. */
 export function TicketStub({date, clubId}: TicketStubProps): ReactElement {
   const {t} = useTranslation();
-  const colors = useThemeColors();
   const {isNarrow} = useWindowClass();
   const {month, day, weekdayIndex} = getDateParts(date);
 
@@ -49,21 +47,7 @@ export function TicketStub({date, clubId}: TicketStubProps): ReactElement {
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {formatWeekday(date, t)}
       </Text>
-      <View aria-hidden className="absolute inset-y-0 -right-px w-0.5">
-        <Svg width={2} height="100%">
-          <Line
-            x1={1}
-            x2={1}
-            y1={0}
-            y2="100%"
-            stroke={colors.border}
-            strokeWidth={2}
-            strokeDasharray="5 4"
-          />
-        </Svg>
-      </View>
-      <View className="absolute -right-2.5 -top-2.5 h-5 w-5 rounded-full border border-border bg-background" />
-      <View className="absolute -bottom-2.5 -right-2.5 h-5 w-5 rounded-full border border-border bg-background" />
+      <Perforation direction="vertical" />
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function AttendeesScreen({
         skeleton={<RowsSkeleton />}
         empty={
           <EmptyState
-            illustration="noMatches"
+            illustration="noAttendees"
             title={t('games.attendees.emptyTitle')}
             message={t('games.attendees.emptyMessage')}
             action={{label: t('common.back'), onPress: navigation.goBack}}

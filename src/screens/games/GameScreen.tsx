@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {FixtureCard} from '../../components/FixtureCard';
 import {LoadFallback} from '../../components/LoadFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {StackHeader} from '../../components/StackHeader';
-import {Tag} from '../../components/Tag';
-import {TicketsSkeleton} from '../../components/TicketsSkeleton';
 import {useFixture} from '../../hooks/games/useFixtures';
 import {usePlans} from '../../hooks/games/usePlans';
 import {invalidateRoots} from '../../hooks/queryKeys';
@@ -15,7 +13,10 @@ import {getJstToday} from '../../utils/dates';
 import type {ScreenProps} from '../../utils/navigation';
 import {GameRecruitments} from '../recruitments/components/GameRecruitments';
 import {AttendeePreview} from './components/AttendeePreview';
+import {EndedGameState} from './components/EndedGameState';
+import {GameHero} from './components/GameHero';
 import {GamePlanButton} from './components/GamePlanButton';
+import {GameSkeleton} from './components/GameSkeleton';
 
 export function GameScreen({
   route,
@@ -51,7 +52,7 @@ export function GameScreen({
   if (fixture === undefined) {
     return (
       <ScrollScreen header={header}>
-        <LoadFallback query={query} skeleton={<TicketsSkeleton />} />
+        <LoadFallback query={query} skeleton={<GameSkeleton />} />
       </ScrollScreen>
     );
   }
@@ -63,30 +64,24 @@ export function GameScreen({
     <ScrollScreen
       header={header}
       onRefresh={() => invalidateRoots('fixtures', 'plans', 'recruitments')}
-      footer={isUpcoming && <GamePlanButton fixture={fixture} plan={plan} />}>
-      <FixtureCard game={fixture}>
-        {isUpcoming && plan?.game.fixture_id === fixtureId && (
-          <Tag tone="accent" icon="check" label={t('games.game.isGoing')} />
-        )}
-      </FixtureCard>
+      footer={
+        isUpcoming ? (
+          <GamePlanButton fixture={fixture} plan={plan} />
+        ) : (
+          <Button label={t('games.game.showSchedule')} onPress={showSchedule} />
+        )
+      }>
+      <GameHero
+        fixture={fixture}
+        isGoing={isUpcoming && plan?.game.fixture_id === fixtureId}
+      />
       {isUpcoming ? (
         <>
           <AttendeePreview source={{fixtureId}} />
           <GameRecruitments fixture={fixture} />
         </>
       ) : (
-        <EmptyState
-          illustration="noGames"
-          title={t(
-            isPostponed ? 'games.game.postponedTitle' : 'games.game.pastTitle',
-          )}
-          message={t(
-            isPostponed
-              ? 'games.game.postponedMessage'
-              : 'games.game.pastMessage',
-          )}
-          action={{label: t('games.game.showSchedule'), onPress: showSchedule}}
-        />
+        <EndedGameState reason={isPostponed ? 'postponed' : 'past'} />
       )}
     </ScrollScreen>
   );

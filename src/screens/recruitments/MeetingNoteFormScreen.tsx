@@ -3,6 +3,7 @@ import {useEffect, type ReactElement} from 'react';
 import {FormProvider, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
+import {FixtureCard} from '../../components/FixtureCard';
 import {FormScreen} from '../../components/FormScreen';
 import {StackHeader} from '../../components/StackHeader';
 import {useSaveMeetingNote} from '../../hooks/recruitments/useRecruitmentMutations';
@@ -50,6 +51,7 @@ export function MeetingNoteFormScreen({
           />
         </>
       }>
+      {recruitment && <FixtureCard game={recruitment.game} />}
       <FormProvider {...form}>
         <MeetingNoteField />
       </FormProvider>

@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
@@ -39,19 +40,23 @@ export function MyRecruitmentsScreen({
           <RecruitmentCard recruitment={recruitment} />
         )}
         header={
-          <SegmentedControl
-            options={ROLES.map(value => ({
-              value,
-              label: t(`recruitments.mine.${value}.tab`),
-            }))}
-            value={role}
-            onChange={setRole}
-          />
+          <View className="py-1">
+            <SegmentedControl
+              options={ROLES.map(value => ({
+                value,
+                label: t(`recruitments.mine.${value}.tab`),
+              }))}
+              value={role}
+              onChange={setRole}
+            />
+          </View>
         }
         skeleton={<TicketsSkeleton />}
         empty={
           <EmptyState
-            illustration="noRecruitments"
+            illustration={
+              role === 'owner' ? 'noOwnRecruitments' : 'noApplications'
+            }
             title={t(`recruitments.mine.${role}.emptyTitle`)}
             message={t(`recruitments.mine.${role}.emptyMessage`)}
             action={emptyAction}

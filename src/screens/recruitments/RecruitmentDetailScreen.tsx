@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {LoadFallback} from '../../components/LoadFallback';
+import {RowsSkeleton} from '../../components/RowsSkeleton';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {StackHeader} from '../../components/StackHeader';
 import {TicketsSkeleton} from '../../components/TicketsSkeleton';
@@ -44,7 +45,15 @@ export function RecruitmentDetailScreen({
           }}
         />
       ) : (
-        <LoadFallback query={query} skeleton={<TicketsSkeleton />} />
+        <LoadFallback
+          query={query}
+          skeleton={
+            <>
+              <TicketsSkeleton ticketCount={1} />
+              <RowsSkeleton />
+            </>
+          }
+        />
       )}
     </ScrollScreen>
   );

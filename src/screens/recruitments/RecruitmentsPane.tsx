@@ -1,19 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../../components/Card';
-import {CountBadge} from '../../components/CountBadge';
+import {ChipRow} from '../../components/ChipRow';
 import {EmptyState} from '../../components/EmptyState';
 import {FloatingButton} from '../../components/FloatingButton';
-import {Icon} from '../../components/Icon';
 import {PagedList} from '../../components/PagedList';
-import {Text} from '../../components/Text';
 import {TicketsSkeleton} from '../../components/TicketsSkeleton';
+import {useWindowClass} from '../../components/useWindowClass';
 import {invalidateRoots} from '../../hooks/queryKeys';
-import {
-  useOpenApplicationCount,
-  useOpenRecruitments,
-} from '../../hooks/recruitments/useRecruitments';
+import {useOpenRecruitments} from '../../hooks/recruitments/useRecruitments';
+import {OwnRecruitmentsLink} from './components/OwnRecruitmentsLink';
 import {RecruitmentCard} from './components/RecruitmentCard';
 import {
   EMPTY_FILTER,
@@ -21,30 +17,14 @@ import {
   RecruitmentFilters,
 } from './components/RecruitmentFilters';
 
-function OwnRecruitmentsLink(): ReactElement {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  const applicationCount = useOpenApplicationCount();
-
-  return (
-    <Card
-      onPress={() => navigation.navigate('MyRecruitments')}
-      className="min-h-12 flex-row items-center gap-2 px-4 py-2">
-      <Icon name="userTick" size={20} color="accent-text" />
-      <Text variant="label" className="flex-1">
-        {t('recruitments.mine.title')}
-      </Text>
-      {applicationCount > 0 && <CountBadge count={applicationCount} />}
-      <Icon name="forward" size={16} color="text-muted" />
-    </Card>
-  );
-}
-
 export function RecruitmentsPane(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const query = useOpenRecruitments(filter);
+  const isFiltered = !isFilterEmpty(filter);
+  // In a short window, a row of its own would put the empty state's action behind the tab bar.
+  const {isShort} = useWindowClass();
 
   function createRecruitment(): void {
     navigation.navigate('RecruitmentForm', {date: filter.date});
@@ -63,32 +43,43 @@ export function RecruitmentsPane(): ReactElement {
         hasFloatingButton
         header={
           <>
-            <RecruitmentFilters filter={filter} onChange={setFilter} />
-            <OwnRecruitmentsLink />
+            <ChipRow>
+              {isShort && <OwnRecruitmentsLink variant="chip" />}
+              <RecruitmentFilters filter={filter} onChange={setFilter} />
+            </ChipRow>
+            {!isShort && <OwnRecruitmentsLink variant="row" />}
           </>
         }
         skeleton={<TicketsSkeleton />}
         empty={
           <EmptyState
-            illustration="noRecruitments"
+            illustration={
+              isFiltered ? 'noMatchingRecruitments' : 'noRecruitments'
+            }
             title={t(
-              isFilterEmpty(filter)
-                ? 'recruitments.empty.title'
-                : 'recruitments.empty.filteredTitle',
+              isFiltered
+                ? 'recruitments.empty.filteredTitle'
+                : 'recruitments.empty.title',
             )}
-            message={t('recruitments.empty.message')}
+            message={t(
+              isFiltered
+                ? 'recruitments.empty.filteredMessage'
+                : 'recruitments.empty.message',
+            )}
             action={{
-              label: t('recruitments.empty.action'),
+              label: t('recruitments.create'),
               onPress: createRecruitment,
             }}
           />
         }
       />
-      <FloatingButton
-        icon="add"
-        label={t('recruitments.create')}
-        onPress={createRecruitment}
-      />
+      {Boolean(query.data?.length) && (
+        <FloatingButton
+          icon="add"
+          label={t('recruitments.create')}
+          onPress={createRecruitment}
+        />
+      )}
     </>
   );
 }

@@ -18,15 +18,18 @@ export function PhotoViewerScreen({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const {photoUrl, thumbnailUrl} = route.params;
-  const {gesture, zoomStyle, toggleZoom} = usePhotoZoom(navigation.goBack);
+  const {gesture, zoomStyle, backdropStyle, toggleZoom} = usePhotoZoom(
+    navigation.goBack,
+  );
 
   return (
     <ThemeProvider preference="dark">
       <StatusBar barStyle="light-content" />
       <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          className="flex-1 overflow-hidden bg-background">
+        <View collapsable={false} className="flex-1 overflow-hidden">
+          <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+            <View className="flex-1 bg-scrim" />
+          </Animated.View>
           <Animated.View
             pointerEvents="none"
             style={[StyleSheet.absoluteFill, zoomStyle]}>
@@ -56,7 +59,7 @@ export function PhotoViewerScreen({
           onPress={navigation.goBack}
         />
         <IconButton
-          icon="search"
+          icon="zoomIn"
           label={t('timeline.photo.toggleZoom')}
           onPress={toggleZoom}
         />

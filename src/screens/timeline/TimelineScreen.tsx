@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FloatingButton} from '../../components/FloatingButton';
 import {Screen} from '../../components/Screen';
 import {useFeedStore} from '../../store/timeline';
 import {MainTabHeader} from '../common/MainTabHeader';
@@ -27,11 +26,6 @@ export function TimelineScreen(): ReactElement {
         key={`${clubId}:${lastCreatedPostId}`}
         clubId={clubId}
         onCompose={openComposer}
-      />
-      <FloatingButton
-        icon="edit"
-        label={t('timeline.composer.title')}
-        onPress={openComposer}
       />
     </Screen>
   );

@@ -5,6 +5,7 @@ import {Pressable, ScrollView, View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {EmptyRow} from '../../../components/EmptyRow';
 import {LoadFallback} from '../../../components/LoadFallback';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
@@ -38,9 +39,13 @@ function AvatarRow({
 
   if (attendees.length === 0) {
     return (
-      <Text color="text-muted" className="px-4">
-        {t('games.attendees.emptyMessage')}
-      </Text>
+      <View className="px-4">
+        <EmptyRow
+          illustration="noAttendees"
+          title={t('games.attendees.emptyTitle')}
+          message={t('games.attendees.emptyMessage')}
+        />
+      </View>
     );
   }
   return (

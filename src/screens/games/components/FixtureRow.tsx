@@ -1,60 +1,70 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {ClubBadge} from '../../../components/ClubBadge';
+import {Pressable, View} from 'react-native';
 import {useClub} from '../../../components/ClubsContext';
-import {ListRow} from '../../../components/ListRow';
-import {OptionRow} from '../../../components/OptionRow';
+import {Icon} from '../../../components/Icon';
+import {Matchup} from '../../../components/Matchup';
+import {SelectionMark} from '../../../components/SelectionMark';
 import {Tag} from '../../../components/Tag';
-import {useLanguage} from '../../../components/useLanguage';
+import {Text} from '../../../components/Text';
+import {useGameLabels} from '../../../components/useGameLabels';
 import type {Schemas} from '../../../services/api/types';
 
 interface FixtureRowProps {
   fixture: Schemas['Fixture'];
-  onPress?: () => void;
+  onPress: () => void;
 }
 
-interface FixtureRowContent {
-  title: string;
-  description: string;
-  leading: ReactElement;
-}
-
-function useFixtureRowContent(fixture: Schemas['Fixture']): FixtureRowContent {
+function FixtureRowContent({
+  fixture,
+  trailing,
+}: {
+  fixture: Schemas['Fixture'];
+  trailing: ReactNode;
+}): ReactElement {
   const {t} = useTranslation();
-  const homeClub = useClub(fixture.home_club_id);
-  const awayClub = useClub(fixture.away_club_id);
-  const venue = (useLanguage() === 'en' && fixture.venue_en) || fixture.venue;
+  const {venue, startTime} = useGameLabels(fixture);
 
-  return {
-    title: `${homeClub.shortName} ${t('components.versus')} ${
-      awayClub.shortName
-    }`,
-    description: [
-      fixture.start_time ?? t('components.startTimeUndecided'),
-      venue,
-    ].join(t('components.separator')),
-    leading: (
-      <View className="flex-row gap-0.5">
-        <ClubBadge clubId={homeClub.id} size={26} />
-        <ClubBadge clubId={awayClub.id} size={26} />
+  return (
+    <View className="flex-row items-center gap-2 py-3">
+      <View className="flex-1 gap-1.5">
+        <Matchup
+          homeClubId={fixture.home_club_id}
+          awayClubId={fixture.away_club_id}
+        />
+        <View className="flex-row items-center gap-2">
+          {fixture.status === 'postponed' ? (
+            <Tag tone="danger" label={t('components.postponed')} />
+          ) : (
+            <Text variant="caption" weight="semibold">
+              {startTime}
+            </Text>
+          )}
+          <Text
+            variant="caption"
+            color="text-muted"
+            numberOfLines={1}
+            className="flex-1">
+            {venue}
+          </Text>
+        </View>
       </View>
-    ),
-  };
+      {trailing}
+    </View>
+  );
 }
 
 export function FixtureRow({fixture, onPress}: FixtureRowProps): ReactElement {
-  const {t} = useTranslation();
   return (
-    <ListRow
-      {...useFixtureRowContent(fixture)}
-      onPress={onPress}
-      trailing={
-        fixture.status === 'postponed' ? (
-          <Tag tone="danger" label={t('components.postponed')} />
-        ) : undefined
-      }
-    />
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      className="active:opacity-70">
+      <FixtureRowContent
+        fixture={fixture}
+        trailing={<Icon name="forward" size={16} color="text-muted" />}
+      />
+    </Pressable>
   );
 }
 
@@ -63,21 +73,34 @@ export function FixtureOption({
   fixture,
   isSelected,
   onPress,
-}: Required<FixtureRowProps> & {isSelected: boolean}): ReactElement {
+}: FixtureRowProps & {isSelected: boolean}): ReactElement {
   const {t} = useTranslation();
-  const {title, description, leading} = useFixtureRowContent(fixture);
+  const homeClub = useClub(fixture.home_club_id);
+  const awayClub = useClub(fixture.away_club_id);
+  const {venue, startTime} = useGameLabels(fixture);
   const isPostponed = fixture.status === 'postponed';
 
   if (isPostponed && !isSelected) {
-    return <FixtureRow fixture={fixture} />;
+    return <FixtureRowContent fixture={fixture} trailing={null} />;
   }
   return (
-    <OptionRow
-      label={title}
-      description={isPostponed ? t('components.postponed') : description}
-      leading={leading}
-      isSelected={isSelected}
-      onPress={onPress}
-    />
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={[
+        homeClub.shortName,
+        t('components.versus'),
+        awayClub.shortName,
+      ].join(' ')}
+      accessibilityHint={
+        isPostponed ? t('components.postponed') : `${startTime}, ${venue}`
+      }
+      onPress={() => onPress()}
+      className="active:opacity-70">
+      <FixtureRowContent
+        fixture={fixture}
+        trailing={<SelectionMark shape="radio" isSelected={isSelected} />}
+      />
+    </Pressable>
   );
 }

@@ -1,8 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useController, useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components/Button';
 import {Field} from '../../../components/Field';
-import {IconCircle} from '../../../components/IconCircle';
 import {ListSection} from '../../../components/ListSection';
 import {Notice} from '../../../components/Notice';
 import {OptionRow} from '../../../components/OptionRow';
@@ -25,7 +25,14 @@ export function GamePicker(): ReactElement {
   const venue = useController({control, name: 'venue'});
   const {fixtures, isBundled} = useDayFixtures(date.field.value);
   const [isVenueChosen, setIsVenueChosen] = useState(getValues('venue') !== '');
+  const [isListOpen, setIsListOpen] = useState(
+    getValues('fixture_id') === null,
+  );
 
+  // A preselected game is shown alone, which keeps the form's other fields in view.
+  const preselectedFixture = isListOpen
+    ? undefined
+    : fixtures?.find(({id}) => id === fixtureId.field.value);
   const hasNoFixtures = fixtures?.length === 0;
   const isVenueShown =
     fixtureId.field.value === null &&
@@ -40,11 +47,13 @@ export function GamePicker(): ReactElement {
     if (selectedDate !== date.field.value) {
       date.field.onChange(selectedDate);
       fixtureId.field.onChange(null);
+      setIsListOpen(true);
     }
   }
 
   function selectFixture(selectedId: string | null): void {
     fixtureId.field.onChange(selectedId);
+    setIsListOpen(true);
     setIsVenueChosen(selectedId === null);
     if (selectedId !== null) {
       setValue('venue', '');
@@ -71,21 +80,31 @@ export function GamePicker(): ReactElement {
             <RowsSkeleton />
           ) : (
             <ListSection>
-              {fixtures.map(fixture => (
-                <FixtureOption
-                  key={fixture.id}
-                  fixture={fixture}
-                  isSelected={fixture.id === fixtureId.field.value}
-                  onPress={() => selectFixture(fixture.id)}
+              {(preselectedFixture ? [preselectedFixture] : fixtures).map(
+                fixture => (
+                  <FixtureOption
+                    key={fixture.id}
+                    fixture={fixture}
+                    isSelected={fixture.id === fixtureId.field.value}
+                    onPress={() => selectFixture(fixture.id)}
+                  />
+                ),
+              )}
+              {preselectedFixture ? (
+                <Button
+                  variant="link"
+                  size="small"
+                  label={t('games.picker.changeGame')}
+                  onPress={() => setIsListOpen(true)}
                 />
-              ))}
-              <OptionRow
-                label={t('games.picker.otherVenue')}
-                description={t('games.picker.otherVenueDescription')}
-                leading={<IconCircle icon="location" />}
-                isSelected={isVenueShown}
-                onPress={() => selectFixture(null)}
-              />
+              ) : (
+                <OptionRow
+                  label={t('games.picker.otherVenue')}
+                  description={t('games.picker.otherVenueDescription')}
+                  isSelected={isVenueShown}
+                  onPress={() => selectFixture(null)}
+                />
+              )}
             </ListSection>
           )}
         </Field>

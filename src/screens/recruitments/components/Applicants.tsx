@@ -1,5 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Card} from '../../../components/Card';
+import {EmptyRow} from '../../../components/EmptyRow';
 import {ListSection} from '../../../components/ListSection';
 import {LoadFallback} from '../../../components/LoadFallback';
 import {Notice} from '../../../components/Notice';
@@ -38,16 +40,21 @@ export function Applicants({
       {applications === undefined && (
         <LoadFallback query={query} skeleton={<RowsSkeleton />} isCompact />
       )}
-      {applications?.length === 0 && (
-        <Notice
-          icon="people"
-          message={t(
-            status === 'open'
-              ? 'recruitments.applicants.emptyOpen'
-              : 'recruitments.applicants.emptyEnded',
-          )}
-        />
-      )}
+      {applications?.length === 0 &&
+        (status === 'open' ? (
+          <Card>
+            <EmptyRow
+              illustration="noApplicants"
+              title={t('recruitments.applicants.emptyTitle')}
+              message={t('recruitments.applicants.emptyOpen')}
+            />
+          </Card>
+        ) : (
+          <Notice
+            icon="people"
+            message={t('recruitments.applicants.emptyEnded')}
+          />
+        ))}
       {applications !== undefined && applications.length > 0 && (
         <ListSection>
           {applications.map(application => (

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Chip} from '../../../components/Chip';
+import {Pressable, View} from 'react-native';
 import {Field} from '../../../components/Field';
 import {Seats} from '../../../components/Seats';
+import {Text} from '../../../components/Text';
+import {COMPACT_FONT_SCALE} from '../../../components/theme/typography';
 import {
   CAPACITIES,
   type RecruitmentValues,
@@ -21,19 +22,30 @@ export function CapacityField(): ReactElement {
     <Field
       label={label}
       accessory={<Seats capacity={field.value} takenCount={0} size={18} />}>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        className="flex-row flex-wrap gap-x-2">
-        {CAPACITIES.map(capacity => (
-          <Chip
-            key={capacity}
-            role="radio"
-            label={t('recruitments.form.capacityValue', {value: capacity})}
-            isSelected={capacity === field.value}
-            onPress={() => field.onChange(capacity)}
-          />
-        ))}
+      <View role="radiogroup" aria-label={label} className="flex-row gap-2">
+        {CAPACITIES.map(capacity => {
+          const isSelected = capacity === field.value;
+
+          return (
+            <Pressable
+              key={capacity}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => field.onChange(capacity)}
+              className={`min-h-11 flex-1 items-center justify-center rounded-full border active:opacity-70 ${
+                isSelected
+                  ? 'border-inverse bg-inverse'
+                  : 'border-border bg-surface'
+              }`}>
+              <Text
+                weight="semibold"
+                color={isSelected ? 'on-inverse' : 'text'}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                {t('recruitments.form.capacityValue', {value: capacity})}
+              </Text>
+            </Pressable>
+          );
+        })}
       </View>
     </Field>
   );

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, type ButtonProps} from '../../../components/Button';
+import {View} from 'react-native';
+import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {EmptyState} from '../../../components/EmptyState';
+import {EmptyRow} from '../../../components/EmptyRow';
 import {LoadFallback} from '../../../components/LoadFallback';
 import {TicketsSkeleton} from '../../../components/TicketsSkeleton';
 import {useOpenRecruitments} from '../../../hooks/recruitments/useRecruitments';
@@ -21,41 +22,46 @@ export function GameRecruitments({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const query = useOpenRecruitments({fixture_id: fixture.id, conditions: []});
-  const createAction: ButtonProps = {
-    variant: 'inverse',
-    size: 'small',
-    icon: 'add',
-    label: t('recruitments.create'),
-    onPress: () =>
-      navigation.navigate('RecruitmentForm', {
-        date: fixture.date,
-        fixtureId: fixture.id,
-      }),
-  };
 
   return (
-    <>
+    <View className="gap-3">
       <SectionHeading title={t('recruitments.game.title')} />
       {query.data === undefined && (
-        <LoadFallback query={query} skeleton={<TicketsSkeleton />} isCompact />
+        <LoadFallback
+          query={query}
+          skeleton={<TicketsSkeleton ticketCount={1} />}
+          isCompact
+        />
       )}
       {query.data?.map(recruitment => (
-        <RecruitmentCard key={recruitment.id} recruitment={recruitment} />
+        <RecruitmentCard
+          key={recruitment.id}
+          recruitment={recruitment}
+          isGameHidden
+        />
       ))}
       <ShowMoreButton query={query} />
-      {query.data?.length === 0 ? (
+      {query.data?.length === 0 && (
         <Card>
-          <EmptyState
-            isCompact
+          <EmptyRow
             illustration="noRecruitments"
             title={t('recruitments.game.emptyTitle')}
             message={t('recruitments.empty.message')}
-            action={createAction}
           />
         </Card>
-      ) : (
-        <Button {...createAction} />
       )}
-    </>
+      <Button
+        variant="muted"
+        size="small"
+        icon="add"
+        label={t('recruitments.create')}
+        onPress={() =>
+          navigation.navigate('RecruitmentForm', {
+            date: fixture.date,
+            fixtureId: fixture.id,
+          })
+        }
+      />
+    </View>
   );
 }

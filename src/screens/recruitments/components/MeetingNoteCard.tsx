@@ -39,7 +39,10 @@ export function MeetingNoteCard({
           />
         )}
       </View>
-      <Text selectable color={note ? 'text' : 'text-muted'} className="pr-2">
+      <Text
+        selectable={Boolean(note)}
+        color={note ? 'text' : 'text-muted'}
+        className="pr-2">
         {note ??
           t(
             isOwner

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
+import {Card} from '../../../components/Card';
 import {FixtureCard} from '../../../components/FixtureCard';
 import {Seats} from '../../../components/Seats';
 import {Tag} from '../../../components/Tag';
@@ -48,18 +49,13 @@ function Availability({recruitment}: RecruitmentProps): ReactElement | null {
   );
 }
 
-export function RecruitmentCard({recruitment}: RecruitmentProps): ReactElement {
+function RecruitmentContent({recruitment}: RecruitmentProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {id, game, owner, conditions, note} = recruitment;
+  const {owner, conditions, note} = recruitment;
   const applicationCount = countOpenApplications(recruitment);
 
   return (
-    <FixtureCard
-      game={game}
-      onPress={() =>
-        navigation.navigate('RecruitmentDetail', {recruitmentId: id})
-      }>
+    <>
       <ConditionTags conditions={conditions} />
       {note !== '' && (
         <Text variant="label" weight="regular" numberOfLines={2}>
@@ -82,6 +78,28 @@ export function RecruitmentCard({recruitment}: RecruitmentProps): ReactElement {
           label={t('recruitments.waitingCount', {value: applicationCount})}
         />
       )}
+    </>
+  );
+}
+
+export function RecruitmentCard({
+  recruitment,
+  isGameHidden = false,
+}: RecruitmentProps & {isGameHidden?: boolean}): ReactElement {
+  const navigation = useNavigation();
+  const content = <RecruitmentContent recruitment={recruitment} />;
+
+  function openRecruitment(): void {
+    navigation.navigate('RecruitmentDetail', {recruitmentId: recruitment.id});
+  }
+
+  return isGameHidden ? (
+    <Card onPress={openRecruitment} className="gap-2.5 p-4">
+      {content}
+    </Card>
+  ) : (
+    <FixtureCard game={recruitment.game} onPress={openRecruitment}>
+      {content}
     </FixtureCard>
   );
 }

@@ -20,6 +20,7 @@ import {
 import {SafetyAdvice} from '../../safety/components/SafetyAdvice';
 import {AddPlanButton} from './AddPlanButton';
 import {Applicants} from './Applicants';
+import {ApplicationSteps} from './ApplicationSteps';
 import {ConditionTags} from './ConditionTags';
 import {EndingButton} from './EndingButton';
 import {MeetingNoteCard} from './MeetingNoteCard';
@@ -37,13 +38,11 @@ function ApplyButton({recruitment}: RecruitmentProps): ReactElement {
 
   return (
     <>
-      <Text variant="caption" color="text-muted" className="text-center">
-        {t(
-          isOnline
-            ? 'recruitments.detail.applyHint'
-            : 'recruitments.detail.applyOffline',
-        )}
-      </Text>
+      {!isOnline && (
+        <Text variant="caption" color="text-muted" className="text-center">
+          {t('recruitments.detail.applyOffline')}
+        </Text>
+      )}
       <Button
         icon="userAdd"
         label={t('recruitments.detail.apply')}
@@ -87,6 +86,7 @@ export function RecruitmentDetail({
   const conversationId = recruitment.my_application?.conversation_id;
   const status = getRecruitmentStatus(recruitment);
   const isGoing = isMember(recruitment) && isGameUpcoming(recruitment);
+  const canApply = !isOwner && status === 'open';
 
   const footer = conversationId ? (
     <Button
@@ -95,7 +95,7 @@ export function RecruitmentDetail({
       onPress={() => navigation.navigate('ChatRoom', {conversationId})}
     />
   ) : (
-    !isOwner && status === 'open' && <ApplyButton recruitment={recruitment} />
+    canApply && <ApplyButton recruitment={recruitment} />
   );
 
   return (
@@ -131,6 +131,7 @@ export function RecruitmentDetail({
       )}
       {isGoing && !isOwner && <MeetingNoteCard recruitment={recruitment} />}
       <RecruitmentSummary recruitment={recruitment} />
+      {canApply && <ApplicationSteps />}
       {isOwner && <Applicants recruitment={recruitment} />}
       {isGoing && isOwner && <MeetingNoteCard recruitment={recruitment} />}
       {isGoing && recruitment.accepted_count > 0 && (

@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
-import {ChipRow} from '../../../components/ChipRow';
 import {ClubBadge} from '../../../components/ClubBadge';
 import {OptionSheet} from '../../../components/OptionSheet';
 import type {RecruitmentFilter} from '../../../hooks/recruitments/useRecruitments';
@@ -45,6 +44,7 @@ function ClubFilter({filter, onChange}: FilterProps): ReactElement {
         leading={
           selectedClub && <ClubBadge clubId={selectedClub.id} size={18} />
         }
+        trailingIcon={selectedClub ? 'close' : 'down'}
         isSelected={selectedClub !== undefined}
         onPress={() =>
           selectedClub
@@ -76,6 +76,7 @@ function DateFilter({filter, onChange}: FilterProps): ReactElement {
         label={
           filter.date ? formatDate(filter.date, t) : t('games.picker.date')
         }
+        trailingIcon={filter.date ? 'close' : 'down'}
         isSelected={filter.date !== undefined}
         onPress={() =>
           filter.date ? onChange({...filter, date: undefined}) : setIsOpen(true)
@@ -94,12 +95,13 @@ function DateFilter({filter, onChange}: FilterProps): ReactElement {
   );
 }
 
+/** The chips of a `ChipRow`. */
 export function RecruitmentFilters(props: FilterProps): ReactElement {
   const {t} = useTranslation();
   const {filter, onChange} = props;
 
   return (
-    <ChipRow>
+    <>
       <Chip
         label={t('recruitments.filter.all')}
         isSelected={isFilterEmpty(filter)}
@@ -111,6 +113,6 @@ export function RecruitmentFilters(props: FilterProps): ReactElement {
         value={filter.conditions}
         onChange={conditions => onChange({...filter, conditions})}
       />
-    </ChipRow>
+    </>
   );
 }

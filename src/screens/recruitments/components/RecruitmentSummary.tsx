@@ -31,7 +31,9 @@ export function RecruitmentSummary({
         />
       )}
       {note !== '' && (
-        <Text className={recruitment.is_owner ? 'py-4' : 'pb-4'}>{note}</Text>
+        <Text isUserText className={recruitment.is_owner ? 'py-4' : 'pb-4'}>
+          {note}
+        </Text>
       )}
       <View
         className={`flex-row flex-wrap items-center justify-between gap-3 border-border py-3.5 ${

@@ -28,9 +28,8 @@ export function AuthorRow({
   const navigation = useNavigation();
   const {user_id: userId, nickname} = target.author;
   const isOwn = useSessionStore(state => state.session?.userId === userId);
-  const caption = [detail, formatRelativeTime(target.created_at, t)]
-    .filter(Boolean)
-    .join(t('components.separator'));
+  const age = formatRelativeTime(target.created_at, t);
+  const prefix = detail ? detail + t('components.separator') : '';
 
   function openAuthor(): void {
     if (isOwn) {
@@ -53,7 +52,7 @@ export function AuthorRow({
     <View className="flex-row items-center justify-between">
       <Pressable
         role="button"
-        aria-label={`${nickname}, ${caption}`}
+        aria-label={`${nickname}, ${prefix}${age}`}
         onPress={openAuthor}
         className="min-h-11 shrink flex-row items-center gap-3 active:opacity-70">
         <Avatar
@@ -65,9 +64,14 @@ export function AuthorRow({
           <Text weight="bold" numberOfLines={1}>
             {nickname}
           </Text>
-          <Text variant="caption" color="text-muted">
-            {caption}
-          </Text>
+          <View className="flex-row flex-wrap">
+            <Text variant="caption" color="text-muted">
+              {prefix}
+            </Text>
+            <Text variant="caption" color="text-muted">
+              {age}
+            </Text>
+          </View>
         </View>
       </Pressable>
       <IconButton

@@ -3,6 +3,7 @@ import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmptyState} from '../../../components/EmptyState';
+import {FloatingButton} from '../../../components/FloatingButton';
 import {PagedList, type PagedListHandle} from '../../../components/PagedList';
 import {usePostDeletion} from '../../../hooks/timeline/useDeletion';
 import {useFeed} from '../../../hooks/timeline/useFeed';
@@ -62,6 +63,13 @@ export function FeedList({clubId, onCompose}: FeedListProps): ReactElement {
       />
       {newPosts.length > 0 && (
         <NewPostsPill posts={newPosts} onPress={scrollToNewPosts} />
+      )}
+      {query.data?.length !== 0 && (
+        <FloatingButton
+          icon="edit"
+          label={t('timeline.composer.title')}
+          onPress={onCompose}
+        />
       )}
       <DeleteSheet
         targetType="post"

@@ -15,6 +15,8 @@ const DISMISS_DISTANCE = 120;
 interface PhotoZoom {
   gesture: ComposedGesture;
   zoomStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
+  /** Fades the backdrop during a swipe that would dismiss. */
+  backdropStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
   /** Toggles between the fitted and the enlarged size, around the centre. */
   toggleZoom: () => void;
 }
@@ -88,9 +90,14 @@ export function usePhotoZoom(onDismiss: () => void): PhotoZoom {
     ],
   }));
 
+  const backdropStyle = useAnimatedStyle<ViewStyle>(() => ({
+    opacity: scale.value === 1 ? 1 - Math.abs(offsetY.value) / height : 1,
+  }));
+
   return {
     gesture: Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan)),
     zoomStyle,
+    backdropStyle,
     toggleZoom: () => toggleZoomAt(width / 2, height / 2),
   };
 }
