@@ -1,8 +1,17 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
-import {AppRegistry} from 'react-native';
+import {AppRegistry, Linking} from 'react-native';
+import {updateMe} from '../src/hooks/session/useMe';
+import {navigationRef} from '../src/navigation/navigationRef';
 import {parseReleaseApiUrl} from '../src/services/api/config';
 import {clearCachedFiles} from '../src/services/native/clearCachedFiles';
+import {FakeWebSocket} from './chat/support/FakeWebSocket';
 import {API_URL, createErrorResponse, createMe, mockApi} from './support';
 
 jest.mock('@react-native-community/datetimepicker', () => () => null);
@@ -70,6 +79,48 @@ it('clears cached photos and exports when the session ends', async () => {
   await screen.findByLabelText(/もう一度ログインしてください/);
 
   expect(clearCachedFiles).toHaveBeenCalledTimes(1);
+});
+
+describe('a link that is opened while signed out', () => {
+  beforeEach(() => {
+    global.WebSocket = FakeWebSocket;
+  });
+
+  async function expectRouteNames(names: string[]) {
+    await screen.findByTestId('like-balance', {includeHiddenElements: true});
+    await waitFor(() =>
+      expect(navigationRef.getRootState().routes.map(({name}) => name)).toEqual(
+        names,
+      ),
+    );
+  }
+
+  it('opens above the tabs after sign-in', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce('tonaseki://post/post-7');
+
+    await signIn(createMe);
+
+    await expectRouteNames(['Tabs', 'PostDetail']);
+    expect(navigationRef.getCurrentRoute().params).toEqual({postId: 'post-7'});
+  });
+
+  it('waits for profile setup', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce('tonaseki://post/post-7');
+    await signIn(() => createMe({profile: null}));
+    await screen.findByText('プロフィール設定');
+
+    act(() => updateMe(createMe()));
+
+    await expectRouteNames(['Tabs', 'PostDetail']);
+  });
+
+  it('is ignored when it matches no screen', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce('tonaseki://unknown/1');
+
+    await signIn(createMe);
+
+    await expectRouteNames(['Tabs']);
+  });
 });
 
 it.each([undefined, '', 'http://api.tonaseki.example', 'https://'])(

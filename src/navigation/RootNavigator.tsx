@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {useLanguageSync} from '../hooks/session/useLanguageSync';
 import {useMe} from '../hooks/session/useMe';
 import {SessionLoadingScreen} from '../screens/common/SessionLoadingScreen';
-import type {Me} from '../services/api/types';
 import {useSessionStore} from '../store/session';
+import {getUserArea, type Area} from './area';
+import {useDeferredLink} from './linking';
 import {LiveConnection} from './LiveConnection';
 import {accountScreens, profileSetupScreen} from './routes/account';
 import {authScreens} from './routes/auth';
@@ -24,7 +25,7 @@ import {walletScreens} from './routes/wallet';
 import {Stack} from './Stack';
 import {TabNavigator} from './TabNavigator';
 
-const SCREENS_BY_AREA = {
+const SCREENS_BY_AREA: Record<Area, ReactElement> = {
   auth: authScreens,
   profileSetup: (
     <>
@@ -56,26 +57,14 @@ const SCREENS_BY_AREA = {
   ),
 };
 
-type Area = keyof typeof SCREENS_BY_AREA;
-
-/** Returns null until the user is known. */
-function getUserArea(me: Me | undefined): Area | null {
-  if (me === undefined) {
-    return null;
-  }
-  if (me.status === 'suspended') {
-    return 'suspended';
-  }
-  return me.profile ? 'signedIn' : 'profileSetup';
-}
-
 export function RootNavigator(): ReactElement {
-  const isSignedIn = useSessionStore(state => state.session !== null);
-  const {data: me} = useMe();
-  const area = isSignedIn ? getUserArea(me) : 'auth';
+  const hasSession = useSessionStore(state => state.session !== null);
+  const {data: userArea} = useMe(getUserArea);
+  const area = hasSession ? userArea : 'auth';
   useLanguageSync(area === 'signedIn');
+  useDeferredLink(area === 'signedIn');
 
-  if (area === null) {
+  if (area === undefined) {
     return <SessionLoadingScreen />;
   }
   return (

@@ -6,12 +6,18 @@ import {useSessionStore} from '../../store/session';
 import {SECOND_MS} from '../../utils/dates';
 import {QUERY_ROOTS} from '../queryKeys';
 
-/** The signed-in user. `data` is defined on every screen after sign-in. */
-export function useMe(): UseQueryResult<Me> {
+/**
+ * The signed-in user. `data` is defined on every screen after sign-in.
+ * With `select`, the caller renders again only when the selected value changes.
+ */
+export function useMe<Selected = Me>(
+  select?: (me: Me) => Selected,
+): UseQueryResult<Selected> {
   const isSignedIn = useSessionStore(state => state.session !== null);
   return useQuery({
     queryKey: QUERY_ROOTS.me,
     queryFn: ({signal}) => unwrapResponse(api.GET('/me', {signal})),
+    select,
     enabled: isSignedIn,
     // Most screens mount this query; they must not each refetch it.
     staleTime: 30 * SECOND_MS,
