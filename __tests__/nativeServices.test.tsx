@@ -1,11 +1,13 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {fireEvent, screen} from '@testing-library/react-native';
+import {File} from 'expo-file-system';
 import {Appearance, Linking, Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {nativeServices} from '../src/services/native';
 import {renderScreen} from './support';
 
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+jest.mock('expo-file-system', () => ({File: jest.fn()}));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
 
 it.each([
@@ -22,6 +24,15 @@ it.each([
   expect(await nativeServices.photoLibrary.pickPhoto()).toEqual(
     expectedSelection,
   );
+});
+
+it("deletes the picker's copy of a photo", () => {
+  const deletedUris: string[] = [];
+  File.mockImplementation(uri => ({delete: () => deletedUris.push(uri)}));
+
+  nativeServices.photoLibrary.deleteCopy('file:///tmp/photo.jpg');
+
+  expect(deletedUris).toEqual(['file:///tmp/photo.jpg']);
 });
 
 it('opens the system settings', async () => {

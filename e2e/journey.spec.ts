@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {
   createPhotoFile,
   expect,
-  pickPhoto,
+  pickProfilePhoto,
   pressButton,
   test,
   type ApiClient,
@@ -18,7 +18,7 @@ async function registerFan(
 ) {
   await signUp(page, api, email);
   await completeRequiredSteps(page, nickname);
-  await pickPhoto(
+  await pickProfilePhoto(
     page.getByRole('button', {name: '写真を追加'}).first(),
     await createPhotoFile(page),
   );

@@ -5,6 +5,7 @@ import {
   getVisibleText,
   navigateTo,
   pickPhoto,
+  pickProfilePhoto,
   pressButton,
   restartApp,
   test,
@@ -26,7 +27,10 @@ async function addPhoto(
   position: number,
   size = {width: 900, height: 600},
 ) {
-  await pickPhoto(getAddPhotoButton(page), await createPhotoFile(page, size));
+  await pickProfilePhoto(
+    getAddPhotoButton(page),
+    await createPhotoFile(page, size),
+  );
   await page
     .getByRole('button', {name: `写真${position}`, exact: true})
     .waitFor();
@@ -44,6 +48,18 @@ function measureImage(page: Page, url: string) {
     await image.decode();
     return `${image.naturalWidth}x${image.naturalHeight}`;
   }, url);
+}
+
+/** Returns the RGBA values. */
+async function readCentrePixel(page: Page, url: string): Promise<number[]> {
+  const bytes = Buffer.from(await (await fetch(url)).arrayBuffer());
+  return page.evaluate(async src => {
+    const image = Object.assign(document.createElement('img'), {src});
+    await image.decode();
+    const context = document.createElement('canvas').getContext('2d')!;
+    context.drawImage(image, -image.width / 2, -image.height / 2);
+    return Array.from(context.getImageData(0, 0, 1, 1).data);
+  }, `data:image/jpeg;base64,${bytes.toString('base64')}`);
 }
 
 test('setup keeps a 21-character nickname and clears the error when it is corrected', async ({
@@ -109,6 +125,35 @@ test('photos are cropped square and saved in the chosen order', async ({
   expect(sizes).toEqual(['400x400', '600x600']);
 });
 
+test('the saved photo is the part that the user dragged into the frame', async ({
+  openApp,
+  createUser,
+  server,
+}) => {
+  const user = await createUser();
+  const page = await openApp(user);
+  await navigateTo(page, 'EditProfile');
+  const file = await createPhotoFile(page, {
+    width: 1800,
+    color: '#0000ff',
+    leftSquareColor: '#ff0000',
+  });
+  await pickPhoto(getAddPhotoButton(page), file);
+  const viewport = page.getByTestId('crop-viewport');
+  await viewport.locator('img').waitFor();
+  await page.mouse.move(10, 300);
+  await page.mouse.down();
+  await page.mouse.move(385, 300, {steps: 20});
+  await page.mouse.up();
+  await pressButton(page, 'この写真を使う');
+  await page.getByRole('button', {name: '写真1', exact: true}).waitFor();
+
+  const {photos} = await saveProfile(page, user);
+
+  const [red, , blue] = await readCentrePixel(page, server.url + photos[0].url);
+  expect(red).toBeGreaterThan(blue);
+});
+
 test('a failed upload blocks saving until it is retried', async ({
   openApp,
   createUser,
@@ -118,7 +163,7 @@ test('a failed upload blocks saving until it is retried', async ({
   const page = await openApp(user, {apiUrl: apiProxy.url});
   await navigateTo(page, 'EditProfile');
   apiProxy.disconnect();
-  await pickPhoto(getAddPhotoButton(page), await createPhotoFile(page));
+  await pickProfilePhoto(getAddPhotoButton(page), await createPhotoFile(page));
   await pressButton(page, '写真1、アップロード失敗');
   await expect(page.getByRole('button', {name: '保存する'})).toBeDisabled();
 

@@ -102,6 +102,24 @@ test('no push is recorded for the previous user after sign-out', async ({
   expect(await fetchPushTypes(api, mio)).toEqual(['message']);
 });
 
+test('a sign-out while offline ends the server session after a reconnect', async ({
+  createUser,
+  openApp,
+  apiProxy,
+}) => {
+  const user = await createUser();
+  const page = await openApp(user, {apiUrl: apiProxy.url});
+  await page.getByTestId('like-balance').waitFor();
+  apiProxy.disconnect();
+  await signOut(page);
+  expect(await user.api.get('/me')).toMatchObject({user_id: user.user_id});
+
+  apiProxy.reconnect();
+
+  await expect.poll(() => readStorage(page)).not.toContain(user.token);
+  await expect(user.api.get('/me')).rejects.toThrow(/401/);
+});
+
 test('a queued message is sent after a 401 and a new sign-in', async ({
   createUser,
   openApp,

@@ -1,24 +1,32 @@
-import type {AppServices} from '../../src/services/appServices';
+import type {AppServices, TokenStorage} from '../../src/services/appServices';
 import {unavailablePushService} from '../../src/services/push';
+
+function createTokenStorage(): TokenStorage {
+  let storedToken: string | null = null;
+  return {
+    readToken: async () => storedToken,
+    writeToken: async token => {
+      storedToken = token;
+    },
+    deleteToken: async () => {
+      storedToken = null;
+    },
+  };
+}
 
 export function createServices(
   overrides: Partial<AppServices> = {},
 ): AppServices {
-  let storedToken: string | null = null;
   return {
     billing: null,
     push: unavailablePushService,
-    tokenStorage: {
-      readToken: async () => storedToken,
-      writeToken: async token => {
-        storedToken = token;
-      },
-      deleteToken: async () => {
-        storedToken = null;
-      },
-    },
+    tokenStorage: createTokenStorage(),
+    revocationStorage: createTokenStorage(),
     deviceSettings: {openSettings: jest.fn()},
-    photoLibrary: {pickPhoto: async () => ({outcome: 'cancelled'})},
+    photoLibrary: {
+      pickPhoto: async () => ({outcome: 'cancelled'}),
+      deleteCopy: jest.fn(),
+    },
     shareJsonFile: jest.fn(),
     clearCachedFiles: jest.fn(),
     setSystemTheme: jest.fn(),

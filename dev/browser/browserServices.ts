@@ -1,5 +1,5 @@
 import {showToast} from '../../src/components/showToast';
-import type {AppServices} from '../../src/services/appServices';
+import type {AppServices, TokenStorage} from '../../src/services/appServices';
 import {systemPhotoLibrary} from '../../src/services/native/systemPhotoLibrary';
 import {devBillingService} from '../billing';
 import {fakePushService} from '../push/fakePushService';
@@ -8,14 +8,19 @@ import {downloadJsonFile} from './downloadJsonFile';
 import {renderPhrases} from './renderPhrases';
 import {PREVIEW_STORAGE_KEYS as KEYS} from './storageKeys';
 
+function createTokenStorage(key: string): TokenStorage {
+  return {
+    readToken: async () => localStorage.getItem(key),
+    writeToken: async token => localStorage.setItem(key, token),
+    deleteToken: async () => localStorage.removeItem(key),
+  };
+}
+
 export const browserServices: AppServices = {
   billing: devBillingService,
   push: fakePushService,
-  tokenStorage: {
-    readToken: async () => localStorage.getItem(KEYS.token),
-    writeToken: async token => localStorage.setItem(KEYS.token, token),
-    deleteToken: async () => localStorage.removeItem(KEYS.token),
-  },
+  tokenStorage: createTokenStorage(KEYS.token),
+  revocationStorage: createTokenStorage(KEYS.pendingRevocations),
   deviceSettings: {
     openSettings: async () => {
       localStorage.removeItem(KEYS.photoPermission);
@@ -27,6 +32,8 @@ export const browserServices: AppServices = {
       localStorage.getItem(KEYS.photoPermission) === 'denied'
         ? {outcome: 'denied'}
         : systemPhotoLibrary.pickPhoto(),
+    // The browser's picker returns a data URI and creates no file.
+    deleteCopy: () => {},
   },
   shareJsonFile: downloadJsonFile,
   // A page cannot clear the browser's HTTP cache.

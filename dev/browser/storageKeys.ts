@@ -2,6 +2,7 @@
 export const PREVIEW_STORAGE_KEYS = {
   apiUrl: 'preview-api-url',
   token: 'preview-token',
+  pendingRevocations: 'preview-pending-revocations',
   /** The value `denied` makes the photo library refuse access. */
   photoPermission: 'preview-photo-permission',
 } as const;

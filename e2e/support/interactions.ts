@@ -25,10 +25,18 @@ export async function pickPhoto(
   await chooser.setFiles(file);
 }
 
-/** Draws a PNG of one colour, as a photo from the library. */
+/** Picks a profile photo and accepts its default crop. */
+export async function pickProfilePhoto(
+  ...[trigger, file]: Parameters<typeof pickPhoto>
+): Promise<void> {
+  await pickPhoto(trigger, file);
+  await pressButton(trigger.page(), 'この写真を使う');
+}
+
+/** Draws a PNG as a photo from the library. `leftSquareColor` fills a square at its left edge. */
 export async function createPhotoFile(
   page: Page,
-  {width = 900, height = 600, color = '#5257d6'} = {},
+  {width = 900, height = 600, color = '#5257d6', leftSquareColor = color} = {},
 ) {
   const dataUrl = await page.evaluate(
     options => {
@@ -39,9 +47,11 @@ export async function createPhotoFile(
       const context = canvas.getContext('2d')!;
       context.fillStyle = options.color;
       context.fillRect(0, 0, options.width, options.height);
+      context.fillStyle = options.leftSquareColor;
+      context.fillRect(0, 0, options.height, options.height);
       return canvas.toDataURL('image/png');
     },
-    {width, height, color},
+    {width, height, color, leftSquareColor},
   );
   return {
     name: 'photo.png',

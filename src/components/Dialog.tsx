@@ -1,5 +1,5 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {BackHandler, View} from 'react-native';
+import {BackHandler, Keyboard, View} from 'react-native';
 
 interface DialogProps {
   label: string;
@@ -14,6 +14,8 @@ export function Dialog({
   onDismiss,
   children,
 }: DialogProps): ReactElement {
+  useEffect(() => Keyboard.dismiss(), []);
+
   useEffect(() => {
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',

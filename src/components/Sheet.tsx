@@ -15,7 +15,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Dialog} from './Dialog';
@@ -166,7 +166,6 @@ export function Sheet({
 
   useEffect(() => {
     if (isOpen) {
-      Keyboard.dismiss();
       setIsMounted(true);
     }
   }, [isOpen]);

@@ -21,7 +21,9 @@ export type PhotoSelection =
   | {outcome: 'cancelled' | 'denied' | 'failed'};
 
 export interface PhotoLibrary {
+  /** The `uri` of a selection is a temporary copy, which the caller passes to `deleteCopy`. */
   pickPhoto(): Promise<PhotoSelection>;
+  deleteCopy(uri: string): void;
 }
 
 export interface DatePickerProps {
@@ -41,6 +43,8 @@ export interface AppServices {
   billing: BillingService | null;
   push: PushService;
   tokenStorage: TokenStorage;
+  /** Holds the tokens of signed-out sessions until the server has revoked them. */
+  revocationStorage: TokenStorage;
   deviceSettings: DeviceSettings;
   photoLibrary: PhotoLibrary;
   /** Offers a JSON document to other apps as a file. */

@@ -1,6 +1,15 @@
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 
-export type PhotoShape = 'square' | 'original';
+/** In pixels, with the EXIF orientation applied. */
+export interface PhotoSize {
+  width: number;
+  height: number;
+}
+
+export interface CropArea extends PhotoSize {
+  originX: number;
+  originY: number;
+}
 
 export interface JpegPhoto {
   uri: string;
@@ -11,26 +20,45 @@ export interface JpegPhoto {
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.85;
 
-/** Decodes any image that the platform can, crops it to `shape` around its centre and encodes a JPEG. */
-export async function convertToJpeg(
-  uri: string,
-  shape: PhotoShape,
-): Promise<JpegPhoto> {
-  // The decoded image has its EXIF orientation applied; the picker's dimensions may not.
+/** Decodes the image, because the picker's dimensions may ignore its EXIF orientation. */
+export async function readPhotoSize(uri: string): Promise<PhotoSize> {
   const context = ImageManipulator.manipulate(uri);
   const source = await context.renderAsync();
-  const shortEdge = Math.min(source.width, source.height);
-  const width = shape === 'square' ? shortEdge : source.width;
-  const height = shape === 'square' ? shortEdge : source.height;
+  const size = {width: source.width, height: source.height};
+  context.release();
+  source.release();
+  return size;
+}
+
+/** Rounds `area` to whole pixels and moves it inside `size`. The native crop rejects an area that overflows. */
+export function clampCropArea(area: CropArea, size: PhotoSize): CropArea {
+  const clamp = (value: number, min: number, max: number): number =>
+    Math.min(Math.max(Math.round(value), min), max);
+  const width = clamp(area.width, 1, size.width);
+  const height = clamp(area.height, 1, size.height);
+  return {
+    originX: clamp(area.originX, 0, size.width - width),
+    originY: clamp(area.originY, 0, size.height - height),
+    width,
+    height,
+  };
+}
+
+/** Decodes any image that the platform can and encodes `cropArea`, or the entire image, as a JPEG. */
+export async function convertToJpeg(
+  uri: string,
+  cropArea?: CropArea,
+): Promise<JpegPhoto> {
+  const context = ImageManipulator.manipulate(uri);
+  const source = await context.renderAsync();
+  const area = cropArea
+    ? clampCropArea(cropArea, source)
+    : {originX: 0, originY: 0, width: source.width, height: source.height};
+  const {width, height} = area;
   const scale = Math.min(1, MAX_EDGE_PIXELS / Math.max(width, height));
 
   const output = await context
-    .crop({
-      originX: Math.floor((source.width - width) / 2),
-      originY: Math.floor((source.height - height) / 2),
-      width,
-      height,
-    })
+    .crop(area)
     .resize({
       width: Math.max(1, Math.round(width * scale)),
       height: Math.max(1, Math.round(height * scale)),

@@ -5,8 +5,23 @@ import {showToast} from '../../components/showToast';
 import type {Photo} from '../../services/api/types';
 import {uploadPhoto} from '../../services/api/uploadPhoto';
 import {useServices} from '../../services/appServices';
-import {convertToJpeg, type PhotoShape} from '../../services/photoConversion';
+import {
+  convertToJpeg,
+  readPhotoSize,
+  type CropArea,
+  type PhotoSize,
+} from '../../services/photoConversion';
 import {showErrorToast} from '../showErrorToast';
+
+/** A `square` photo is cropped by the user before its upload. */
+export type PhotoShape = 'square' | 'original';
+
+export interface CropRequest {
+  uri: string;
+  size: PhotoSize;
+  confirm: (area: CropArea) => void;
+  cancel: () => void;
+}
 
 export type PhotoUpload = {
   key: string;
@@ -24,6 +39,8 @@ export interface PhotoUploads {
   photos: Photo[];
   /** True while an upload is in progress or has failed. */
   hasUnfinishedUpload: boolean;
+  /** The picked photo that waits for its crop area. */
+  cropRequest: CropRequest | null;
   isPermissionDenied: boolean;
   dismissPermissionNotice: () => void;
   /** Opens the library, then converts and uploads the selected photo. */
@@ -52,6 +69,7 @@ export function usePhotoUploads(
     initialPhotos.map(toStoredUpload),
   );
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
+  const [cropRequest, setCropRequest] = useState<CropRequest | null>(null);
 
   function replaceUpload(next: PhotoUpload): void {
     setUploads(current =>
@@ -75,11 +93,21 @@ export function usePhotoUploads(
     });
   }
 
-  async function convertAndUpload(key: string, uri: string): Promise<void> {
-    const jpeg = await convertToJpeg(uri, shape).catch(() => null);
+  function showUnreadableToast(): void {
+    showToast({type: 'error', message: t('errors.photoUnreadable')});
+  }
+
+  async function convertAndUpload(uri: string, area?: CropArea): Promise<void> {
+    const key = randomUUID();
+    setUploads(current => [
+      ...current,
+      {key, previewUri: uri, status: 'uploading', progress: 0},
+    ]);
+    const jpeg = await convertToJpeg(uri, area).catch(() => null);
+    photoLibrary.deleteCopy(uri);
     if (jpeg === null) {
       removePhoto(key);
-      showToast({type: 'error', message: t('errors.photoUnreadable')});
+      showUnreadableToast();
       return;
     }
     const identity = {key, previewUri: jpeg.uri};
@@ -98,18 +126,36 @@ export function usePhotoUploads(
     await sendPhoto();
   }
 
+  async function requestCrop(uri: string): Promise<void> {
+    const size = await readPhotoSize(uri).catch(() => null);
+    if (size === null) {
+      photoLibrary.deleteCopy(uri);
+      showUnreadableToast();
+      return;
+    }
+    setCropRequest({
+      uri,
+      size,
+      confirm: area => {
+        setCropRequest(null);
+        void convertAndUpload(uri, area);
+      },
+      cancel: () => {
+        setCropRequest(null);
+        photoLibrary.deleteCopy(uri);
+      },
+    });
+  }
+
   async function addPhoto(): Promise<void> {
     const selection = await photoLibrary.pickPhoto();
     setIsPermissionDenied(selection.outcome === 'denied');
     if (selection.outcome === 'failed') {
-      showToast({type: 'error', message: t('errors.photoUnreadable')});
+      showUnreadableToast();
     } else if (selection.outcome === 'selected') {
-      const key = randomUUID();
-      setUploads(current => [
-        ...current,
-        {key, previewUri: selection.uri, status: 'uploading', progress: 0},
-      ]);
-      await convertAndUpload(key, selection.uri);
+      await (shape === 'square'
+        ? requestCrop(selection.uri)
+        : convertAndUpload(selection.uri));
     }
   }
 
@@ -120,6 +166,7 @@ export function usePhotoUploads(
     uploads,
     photos,
     hasUnfinishedUpload: photos.length < uploads.length,
+    cropRequest,
     isPermissionDenied,
     dismissPermissionNotice: () => setIsPermissionDenied(false),
     addPhoto,

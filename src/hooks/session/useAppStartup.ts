@@ -7,6 +7,7 @@ import {
   monitorConnectivity,
   recheckConnectivity,
 } from '../../services/connectivity';
+import {startRevocationRetries} from '../../services/sessionRevocation';
 import {restorePreferences} from '../../store/preferences';
 import {queryClient} from '../../store/queryClient';
 import {
@@ -61,12 +62,16 @@ async function startApp(
 /** Connects the API client and restores stored state. Returns true when done. */
 export function useAppStartup(
   apiUrl: string,
-  {tokenStorage, clearCachedFiles}: AppServices,
+  {tokenStorage, revocationStorage, clearCachedFiles}: AppServices,
 ): boolean {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     void startApp(apiUrl, tokenStorage).then(() => setIsReady(true));
   }, [apiUrl, tokenStorage]);
+  useEffect(
+    () => (isReady ? startRevocationRetries(revocationStorage) : undefined),
+    [isReady, revocationStorage],
+  );
   useEffect(
     () =>
       useSessionStore.subscribe(({session}, previousState) => {

@@ -53,7 +53,8 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
 
 async function sendRequest(request: Request): Promise<Response> {
   const {getToken, onSuccess, onError} = getApiConfig();
-  const token = getToken();
+  // A request with its own credentials does not belong to the current session.
+  const token = request.headers.has('Authorization') ? null : getToken();
   for (const [name, value] of Object.entries(getRequestHeaders(token))) {
     request.headers.set(name, value);
   }

@@ -3,7 +3,7 @@ import {joinWithWordJoiners} from '../../utils/phrases';
 import type {AppServices} from '../appServices';
 import {unavailablePushService} from '../push';
 import {clearCachedFiles} from './clearCachedFiles';
-import {secureTokenStorage} from './secureTokenStorage';
+import {createSecureTokenStorage} from './secureTokenStorage';
 import {shareJsonFile} from './shareJsonFile';
 import {SystemDatePicker} from './SystemDatePicker';
 import {systemPhotoLibrary} from './systemPhotoLibrary';
@@ -11,7 +11,8 @@ import {systemPhotoLibrary} from './systemPhotoLibrary';
 export const nativeServices: AppServices = {
   billing: null,
   push: unavailablePushService,
-  tokenStorage: secureTokenStorage,
+  tokenStorage: createSecureTokenStorage('session_token'),
+  revocationStorage: createSecureTokenStorage('pending_revocations'),
   deviceSettings: {openSettings: () => Linking.openSettings()},
   photoLibrary: systemPhotoLibrary,
   shareJsonFile,

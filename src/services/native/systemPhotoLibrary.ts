@@ -1,3 +1,4 @@
+import {File} from 'expo-file-system';
 import {launchImageLibrary} from 'react-native-image-picker';
 import type {PhotoLibrary, PhotoSelection} from '../appServices';
 
@@ -18,4 +19,13 @@ async function pickPhoto(): Promise<PhotoSelection> {
   return uri === undefined ? {outcome: 'failed'} : {outcome: 'selected', uri};
 }
 
-export const systemPhotoLibrary: PhotoLibrary = {pickPhoto};
+/** The copy is the full-size original with its location data, in the app's temporary or cache directory. */
+function deleteCopy(uri: string): void {
+  try {
+    new File(uri).delete();
+  } catch {
+    // The system may already have purged the directory.
+  }
+}
+
+export const systemPhotoLibrary: PhotoLibrary = {pickPhoto, deleteCopy};

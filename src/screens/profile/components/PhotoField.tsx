@@ -9,6 +9,7 @@ import type {
 } from '../../../hooks/photos/usePhotoUploads';
 import {MAX_PHOTO_COUNT} from '../../../validation/profile';
 import {PhotoPermissionSheet} from '../../common/PhotoPermissionSheet';
+import {PhotoCropper} from './PhotoCropper';
 import {PhotoSlot} from './PhotoSlot';
 
 const SLOT_INDEXES = Array.from({length: MAX_PHOTO_COUNT}, (_, index) => index);
@@ -20,7 +21,7 @@ export function PhotoField({
   photoUploads: PhotoUploads;
 }): ReactElement {
   const {t} = useTranslation();
-  const {uploads, addPhoto, movePhoto, removePhoto} = photoUploads;
+  const {uploads, cropRequest, addPhoto, movePhoto, removePhoto} = photoUploads;
   const [selectedKey, setSelectedKey] = useState<string>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const selectedUpload = uploads.find(upload => upload.key === selectedKey);
@@ -82,7 +83,7 @@ export function PhotoField({
   return (
     <Field
       label={t('profile.photos.label')}
-      hint={t('profile.photos.hint')}
+      hint={uploads.length > 0 ? t('profile.photos.hint') : undefined}
       error={hasFailure ? t('profile.photos.failure') : undefined}>
       <View className="flex-row gap-2">
         <View className="aspect-square w-3/4">{mainSlot}</View>
@@ -94,6 +95,9 @@ export function PhotoField({
         onClose={() => setIsMenuOpen(false)}
         actions={selectedUpload ? listActions(selectedUpload) : []}
       />
+      {cropRequest && (
+        <PhotoCropper key={cropRequest.uri} request={cropRequest} />
+      )}
       <PhotoPermissionSheet photoUploads={photoUploads} />
     </Field>
   );

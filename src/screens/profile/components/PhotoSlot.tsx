@@ -70,6 +70,14 @@ export function PhotoSlot({
       className={className}>
       <Photo url={upload.previewUri} className="flex-1" />
       {upload.status !== 'uploaded' && <UploadOverlay upload={upload} />}
+      {upload.status === 'uploaded' && (
+        <View
+          className={`absolute ${
+            isMain ? 'right-3 top-3' : 'right-1.5 top-1.5'
+          }`}>
+          <IconCircle icon="edit" size={isMain ? 32 : 24} />
+        </View>
+      )}
       {isMain && (
         <View className="absolute bottom-3 left-3">
           <Tag label={t('profile.photos.main')} tone="accent" icon="star" />
