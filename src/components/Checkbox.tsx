@@ -29,7 +29,11 @@ export function Checkbox({
         <SelectionMark shape="checkbox" isSelected={isChecked} />
         <Text className="flex-1">{label}</Text>
       </Pressable>
-      {error ? <FieldError message={error} /> : null}
+      {error ? (
+        <View className="pl-9">
+          <FieldError message={error} />
+        </View>
+      ) : null}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {Text} from './Text';
+import {useIosAnnouncement} from './useIosAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -17,6 +18,8 @@ interface FieldLayoutProps extends FieldProps {
 }
 
 export function FieldError({message}: {message: string}): ReactElement {
+  useIosAnnouncement(message);
+
   return (
     <Text
       role="alert"

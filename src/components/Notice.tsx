@@ -5,6 +5,7 @@ import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {useThemeColors} from './theme/ThemeProvider';
 import {TONES, type Tone} from './theme/tones';
+import {useIosAnnouncement} from './useIosAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -24,6 +25,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const colors = useThemeColors();
   const {background, foreground} = TONES[tone];
+  useIosAnnouncement(tone === 'danger' ? message : null);
 
   return (
     <View

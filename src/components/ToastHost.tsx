@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Platform, Pressable, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FullWindowOverlay} from 'react-native-screens';
 import Toast, {
@@ -60,11 +61,18 @@ function renderToast({
 }
 
 const TOAST_CONFIG: ToastConfig = {message: renderToast};
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
 
 export function ToastHost(): ReactElement {
   const {top} = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const toast = (
-    <Toast config={TOAST_CONFIG} topOffset={top + 8} visibilityTime={3500} />
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={top + 8}
+      visibilityTime={3500}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
   );
 
   // iOS presents a modal route above the root view. An overlay that is modal
