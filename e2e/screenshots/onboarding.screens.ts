@@ -1,6 +1,5 @@
 import {
   captureScreen,
-  createPhotoFile,
   navigateTo,
   pickPhoto,
   pressButton,
@@ -25,6 +24,8 @@ test('sign-up and profile setup', async ({openApp, api}) => {
   await pressButton(page, 'メールアドレスではじめる');
   await captureScreen(page, 'code-request');
   await requestCode(page, EMAIL);
+  await getField(page, '確認コード').fill('247');
+  await captureScreen(page, 'sign-up');
   await getField(page, '確認コード').fill(await readMailedCode(api, EMAIL));
   await pressButton(page, 'アカウントを作成');
   await captureScreen(page, 'sign-up-errors');
@@ -32,6 +33,14 @@ test('sign-up and profile setup', async ({openApp, api}) => {
   await confirmAdultAge(page);
   await pressButton(page, 'アカウントを作成');
 
+  await pressButton(page, '次へ');
+  await captureScreen(page, 'setup-basics-errors');
+  await pressButton(page, '戻る');
+  await captureScreen(page, 'setup-leave');
+  await pressButton(page, '閉じる');
+  await pressButton(page, /^住んでいる都道府県, /);
+  await captureScreen(page, 'setup-prefecture');
+  await pressButton(page, '閉じる');
   await fillBasicsStep(page, 'みお');
   await captureScreen(page, 'setup-basics');
   await pressButton(page, '次へ');
@@ -51,9 +60,34 @@ test('sign-in and legal text', async ({openApp}) => {
   await captureScreen(page, 'sign-in-failed');
   await navigateTo(page, 'Legal', {document: 'safety'});
   await captureScreen(page, 'legal');
+  await navigateTo(page, 'Legal', {document: 'contact'});
+  await captureScreen(page, 'contact');
+  await navigateTo(page, 'Legal', {document: 'terms'});
+  await captureScreen(page, 'terms');
 });
 
-test('account and profile editing', async ({openApp, demoUser, apiProxy}) => {
+test('expired session', async ({openApp, createUser}) => {
+  const user = await createUser();
+  await user.api.post('/auth/logout');
+  const page = await openApp(user);
+  await page.getByText(/もう一度ログイン/).waitFor();
+  await captureScreen(page, 'welcome-expired');
+});
+
+test('account of a new user', async ({openApp, createUser}) => {
+  const page = await openApp(await createUser({nickname: 'みお'}));
+  await navigateTo(page, 'Account');
+  await captureScreen(page, 'account-new');
+  await pressButton(page, 'ログアウト');
+  await captureScreen(page, 'sign-out');
+});
+
+test('account and profile editing', async ({
+  openApp,
+  demoUser,
+  apiProxy,
+  server,
+}) => {
   const page = await openApp(demoUser, {apiUrl: apiProxy.url});
   await navigateTo(page, 'Account');
   await captureScreen(page, 'account');
@@ -63,8 +97,17 @@ test('account and profile editing', async ({openApp, demoUser, apiProxy}) => {
   await captureScreen(page, 'edit-profile');
 
   const addPhotoButton = page.getByRole('button', {name: '写真を追加'}).first();
+  const {profile} = await demoUser.api.get('/me');
+  const photoResponse = await fetch(server.url + profile.photos[1].url);
+  await pickPhoto(addPhotoButton, {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from(await photoResponse.arrayBuffer()),
+  });
+  await pressButton(page, '拡大');
+  await captureScreen(page, 'edit-profile-crop');
   apiProxy.disconnect();
-  await pickPhoto(addPhotoButton, await createPhotoFile(page));
+  await pressButton(page, 'この写真を使う');
   await page.getByRole('button', {name: /アップロード失敗/}).waitFor();
   await captureScreen(page, 'edit-profile-upload-failed');
 
@@ -76,6 +119,8 @@ test('account and profile editing', async ({openApp, demoUser, apiProxy}) => {
   await pressButton(page, '削除する');
   await addPhotoButton.click();
   await captureScreen(page, 'edit-profile-photos-denied');
+  await pressButton(page, 'あとで');
+  await captureScreen(page, 'edit-profile-end', {isScrolledToEnd: true});
 });
 
 test('account with the longest text', async ({openApp, createUser}) => {

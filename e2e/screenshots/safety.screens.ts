@@ -21,10 +21,12 @@ test('settings screens', async ({demoUser, openApp}) => {
   await pressButton(page, 'ブロックしたユーザー');
   await captureScreen(page, 'blocked-users-empty');
   await pressButton(page, '戻る');
-  await getVisibleText(page, 'アカウントを削除').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-account');
+  await captureScreen(page, 'settings-account', {isScrolledToEnd: true});
   await pressButton(page, 'アカウントを削除');
   await captureScreen(page, 'delete-account');
+  await page.getByRole('checkbox').click();
+  await pressButton(page, 'アカウントを削除');
+  await captureScreen(page, 'delete-account-confirmation');
 });
 
 test('safety screens', async ({
@@ -56,8 +58,7 @@ test('safety screens', async ({
   await pressButton(page, '通報する');
   await captureScreen(page, 'report');
   await page.getByRole('radio', {name: '脅迫・暴力'}).click();
-  await page.getByLabel('くわしい状況（任意）').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'report-details');
+  await captureScreen(page, 'report-details', {isScrolledToEnd: true});
   await navigateTo(page, 'BlockedUsers');
   await captureScreen(page, 'blocked-users');
   await navigateTo(page, 'EndedChats');
@@ -67,4 +68,5 @@ test('safety screens', async ({
   await suspendUser(staffPage, demoUser);
   await expect(getVisibleText(page, '停止の理由')).toBeVisible();
   await captureScreen(page, 'suspended');
+  await captureScreen(page, 'suspended-end', {isScrolledToEnd: true});
 });

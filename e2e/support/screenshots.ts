@@ -45,12 +45,29 @@ async function applyVariant(page: Page, variant: string): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 
+async function scrollToEnd(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (const element of Array.from(document.querySelectorAll('div'))) {
+      if (getComputedStyle(element).overflowY === 'auto') {
+        element.scrollTop = element.scrollHeight;
+      }
+    }
+  });
+}
+
 /** Saves the current screen as `<name>.<variant>.png`, then returns to Japanese, light, 390 wide. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  {isScrolledToEnd = false} = {},
+): Promise<void> {
   const variants = process.env.SCREENSHOT_VARIANTS?.split(',') ?? ALL_VARIANTS;
   await page.waitForTimeout(TRANSITION_DELAY_MS);
   for (const variant of variants) {
     await applyVariant(page, variant);
+    if (isScrolledToEnd) {
+      await scrollToEnd(page);
+    }
     await waitForImages(page);
     await page.screenshot({
       animations: 'disabled',

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {toLookupKey} from '../utils/text';
 
+export const CODE_LENGTH = 6;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
@@ -14,8 +15,13 @@ const emailSchema = z
 
 const codeSchema = z
   .string()
-  .overwrite(code => toLookupKey(code).replace(/-/g, ''))
+  .overwrite(extractCodeDigits)
   .regex(/^\d{6}$/, 'auth.codeFormat');
+
+/** Returns the first `CODE_LENGTH` digits of typed or pasted text, in half-width form. */
+export function extractCodeDigits(text: string): string {
+  return toLookupKey(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+}
 
 const currentPasswordSchema = z.string().min(1, 'errors.field.required');
 

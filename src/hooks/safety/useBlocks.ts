@@ -1,12 +1,8 @@
-import {
-  useMutation,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {invalidateRoots, QUERY_ROOTS} from '../queryKeys';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 
 export type BlockedUser = Schemas['BlockedUser'];
 
@@ -26,7 +22,7 @@ export function invalidateOtherUsers(): Promise<void> {
   );
 }
 
-export function useBlockedUsers(): UseInfiniteQueryResult<BlockedUser[]> {
+export function useBlockedUsers(): CursorQuery<BlockedUser> {
   return useCursorQuery({
     queryKey: [...QUERY_ROOTS.blocks, 'users'],
     fetchPage: (cursor, signal) =>

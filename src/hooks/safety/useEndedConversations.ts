@@ -1,14 +1,11 @@
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {QUERY_ROOTS} from '../queryKeys';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 
 export type EndedConversation = Schemas['EndedConversation'];
 
-export function useEndedConversations(): UseInfiniteQueryResult<
-  EndedConversation[]
-> {
+export function useEndedConversations(): CursorQuery<EndedConversation> {
   return useCursorQuery({
     queryKey: [...QUERY_ROOTS.blocks, 'ended-conversations'],
     fetchPage: (cursor, signal) =>

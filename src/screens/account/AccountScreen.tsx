@@ -7,6 +7,7 @@ import {StackHeader} from '../../components/StackHeader';
 import {useMe} from '../../hooks/session/useMe';
 import type {ScreenProps} from '../../utils/navigation';
 import {SignOutSheet} from '../settings/components/SignOutSheet';
+import {ProfileCompletion} from './components/ProfileCompletion';
 import {ProfilePreview} from './components/ProfilePreview';
 
 export function AccountScreen({
@@ -27,6 +28,10 @@ export function AccountScreen({
         userId={me.user_id}
         profile={me.profile}
         onPressEdit={() => navigation.navigate('EditProfile')}
+      />
+      <ProfileCompletion
+        profile={me.profile}
+        onPressPart={() => navigation.navigate('EditProfile')}
       />
       <ListSection>
         <ListRow

@@ -38,6 +38,7 @@ export function ChangePasswordScreen({
 
   return (
     <AuthFormScreen
+      illustration="key"
       title={t(
         hasPassword
           ? 'auth.changePassword.title'

@@ -29,7 +29,7 @@ export function CodeRequestScreen({
 
   return (
     <AuthFormScreen
-      icon={nextRoute === 'SignUp' ? 'ticket' : 'key'}
+      illustration={nextRoute === 'SignUp' ? 'noRecruitments' : 'key'}
       title={t(`auth.codeRequest.${nextRoute}.title`)}
       description={t(`auth.codeRequest.${nextRoute}.description`)}
       submitLabel={t('auth.sendCode')}

@@ -27,6 +27,7 @@ export function CodeSignInScreen({
 
   return (
     <AuthFormScreen
+      illustration="mail"
       title={t('auth.checkMail')}
       description={t('auth.codeSentTo', {email})}
       submitLabel={t('auth.signIn')}

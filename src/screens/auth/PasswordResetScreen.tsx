@@ -31,6 +31,7 @@ export function PasswordResetScreen({
 
   return (
     <AuthFormScreen
+      illustration="mail"
       title={t('auth.checkMail')}
       description={t('auth.codeSentTo', {email})}
       submitLabel={t('auth.resetAndSignIn')}

@@ -36,7 +36,7 @@ export function SignInScreen({
 
   return (
     <AuthFormScreen
-      icon="people"
+      illustration="noChats"
       title={t('auth.passwordSignIn.title')}
       description={t('auth.passwordSignIn.description')}
       submitLabel={t('auth.signIn')}

@@ -30,6 +30,7 @@ export function SignUpScreen({
 
   return (
     <AuthFormScreen
+      illustration="mail"
       title={t('auth.checkMail')}
       description={t('auth.codeSentTo', {email})}
       submitLabel={t('auth.createAccount')}

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Ballpark} from '../../components/artwork/Ballpark';
 import {Button} from '../../components/Button';
@@ -9,12 +9,11 @@ import {Logo} from '../../components/Logo';
 import {Notice} from '../../components/Notice';
 import {Text} from '../../components/Text';
 import {ThemeProvider} from '../../components/theme/ThemeProvider';
+import {useWindowClass} from '../../components/useWindowClass';
 import {usePreferencesStore} from '../../store/preferences';
 import {useSessionStore} from '../../store/session';
 import type {ScreenProps} from '../../utils/navigation';
 import {LegalLinks} from '../common/LegalLinks';
-
-const MIN_WIDTH_FOR_DISPLAY_TITLE = 360;
 
 function LanguageButton(): ReactElement {
   const {t} = useTranslation();
@@ -36,7 +35,7 @@ export function WelcomeScreen({
 }: ScreenProps<'Welcome'>): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const {width} = useWindowDimensions();
+  const {isNarrow} = useWindowClass();
   const isFocused = useIsFocused();
   const hasExpired = useSessionStore(state => state.hasExpired);
 
@@ -58,9 +57,7 @@ export function WelcomeScreen({
             </Text>
             <LanguageButton />
           </View>
-          <Text
-            role="heading"
-            variant={width < MIN_WIDTH_FOR_DISPLAY_TITLE ? 'title' : 'display'}>
+          <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
             {t('auth.welcome.title')}
           </Text>
           {hasExpired ? (
@@ -74,13 +71,14 @@ export function WelcomeScreen({
             </Text>
           )}
           <Button
+            variant={hasExpired ? 'muted' : 'accent'}
             label={t('auth.welcome.signUp')}
             onPress={() =>
               navigation.navigate('CodeRequest', {nextRoute: 'SignUp'})
             }
           />
           <Button
-            variant="muted"
+            variant={hasExpired ? 'accent' : 'muted'}
             label={t('auth.signIn')}
             onPress={() => navigation.navigate('SignIn')}
           />

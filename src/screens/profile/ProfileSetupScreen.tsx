@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {BackHandler} from 'react-native';
 import {Button} from '../../components/Button';
 import {FormScreen} from '../../components/FormScreen';
+import {useWindowClass} from '../../components/useWindowClass';
 import {useProfileForm} from '../../hooks/profile/useProfileForm';
 import {useProfileDraftStore} from '../../store/profileDraft';
 import {FormHeading} from '../common/FormHeading';
@@ -30,6 +31,7 @@ const STEPS = [
 /** Saving the profile moves the user to the signed-in area. */
 export function ProfileSetupScreen(): ReactElement {
   const {t} = useTranslation();
+  const {isShort} = useWindowClass();
   const profileForm = useProfileForm(useProfileDraftStore.getState());
   const {form, photoUploads} = profileForm;
   const {errors} = form.formState;
@@ -102,7 +104,12 @@ export function ProfileSetupScreen(): ReactElement {
             </>
           )
         }>
-        <FormHeading title={t(`profile.setup.${step.name}`)} />
+        <FormHeading
+          title={t(`profile.setup.${step.name}`)}
+          description={
+            isShort ? undefined : t(`profile.setup.descriptions.${step.name}`)
+          }
+        />
         {step.name === 'basics' && <BasicFields control={form.control} />}
         {step.name === 'club' && <ClubGridField control={form.control} />}
         {step.name === 'fan' && <FanFields control={form.control} />}

@@ -13,9 +13,12 @@ import {
   type BlockedUser,
 } from '../../hooks/safety/useBlocks';
 import {getErrorMessage} from '../../services/api/errorMessages';
+import type {ScreenProps} from '../../utils/navigation';
 import {BlockedUserRow} from './components/BlockedUserRow';
 
-export function BlockedUsersScreen(): ReactElement {
+export function BlockedUsersScreen({
+  navigation,
+}: ScreenProps<'BlockedUsers'>): ReactElement {
   const {t} = useTranslation();
   const query = useBlockedUsers();
   const unblock = useUnblockUser();
@@ -53,6 +56,12 @@ export function BlockedUsersScreen(): ReactElement {
             illustration="noBlockedUsers"
             title={t('safety.blockedUsers.emptyTitle')}
             message={t('safety.blockedUsers.emptyMessage')}
+            action={{
+              variant: 'muted',
+              icon: 'shield',
+              label: t('safety.blockedUsers.openGuide'),
+              onPress: () => navigation.navigate('Legal', {document: 'safety'}),
+            }}
           />
         }
       />

@@ -73,9 +73,15 @@ export function EndedChatsScreen({
         skeleton={<RowsSkeleton rowCount={2} />}
         empty={
           <EmptyState
-            illustration="noChats"
+            illustration="noComments"
             title={t('safety.endedChats.emptyTitle')}
             message={t('safety.endedChats.emptyMessage')}
+            action={{
+              variant: 'muted',
+              icon: 'mail',
+              label: t('safety.endedChats.openChats'),
+              onPress: () => navigation.popTo('Tabs', {screen: 'Chats'}),
+            }}
           />
         }
       />

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Ballpark} from '../../../components/artwork/Ballpark';
 import {Avatar} from '../../../components/Avatar';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -35,14 +36,19 @@ export function ProfilePreview({
   const labels = useUserLabels(user);
 
   return (
-    <Card glow="accent" className="gap-3 p-5">
-      <View className="items-center gap-1">
-        <Avatar user={user} size={112} hasBadge />
+    <Card className="gap-3 p-5">
+      <View className="-mx-5 -mt-5">
+        <Ballpark crop="stands" className="aspect-[2.5] w-full" />
+      </View>
+      <View className="-mt-24 items-center gap-1">
+        <View className="rounded-full bg-surface p-1">
+          <Avatar user={user} size={112} hasBadge />
+        </View>
         <Text
           isUserText
           role="heading"
           variant="title"
-          className="mt-2 max-w-full text-center">
+          className="mt-1 max-w-full text-center">
           {profile.nickname}
         </Text>
         <Text
@@ -60,13 +66,7 @@ export function ProfilePreview({
           <Tag label={profile.favourite_player} icon="star" />
         )}
       </View>
-      {profile.bio === '' ? (
-        <Text color="text-muted" className="text-center">
-          {t('account.emptyBio')}
-        </Text>
-      ) : (
-        <Text numberOfLines={4}>{profile.bio}</Text>
-      )}
+      {profile.bio !== '' && <Text numberOfLines={4}>{profile.bio}</Text>}
       {otherPhotos.length > 0 && (
         <View className="flex-row justify-center gap-2">
           {otherPhotos.map((photo, index) => (

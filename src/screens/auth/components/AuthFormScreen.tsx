@@ -1,20 +1,20 @@
 import type {ReactElement, ReactNode} from 'react';
-import {useWindowDimensions} from 'react-native';
+import {
+  Illustration,
+  type IllustrationName,
+} from '../../../components/artwork/Illustration';
 import {Button} from '../../../components/Button';
 import {FormScreen} from '../../../components/FormScreen';
-import {IconCircle} from '../../../components/IconCircle';
 import {StackHeader} from '../../../components/StackHeader';
-import type {IconName} from '../../../constants/icons';
+import {useWindowClass} from '../../../components/useWindowClass';
 import type {FormSubmit} from '../../../hooks/useFormSubmit';
 import {FormErrorNotice} from '../../common/FormErrorNotice';
 import {FormHeading} from '../../common/FormHeading';
 import {InvalidFieldsHint} from '../../common/InvalidFieldsHint';
 
-const MIN_HEIGHT_FOR_ICON = 700;
-
 interface AuthFormScreenProps {
-  /** Shown above `title` on a form that is short enough to have room for it. */
-  icon?: IconName;
+  /** Shown above `title` unless the window is short. */
+  illustration: IllustrationName;
   title: string;
   description: string;
   submitLabel: string;
@@ -25,7 +25,7 @@ interface AuthFormScreenProps {
 }
 
 export function AuthFormScreen({
-  icon,
+  illustration,
   title,
   description,
   submitLabel,
@@ -33,7 +33,7 @@ export function AuthFormScreen({
   errorNotice,
   children,
 }: AuthFormScreenProps): ReactElement {
-  const {height} = useWindowDimensions();
+  const {isShort} = useWindowClass();
   return (
     <FormScreen
       header={<StackHeader />}
@@ -48,9 +48,7 @@ export function AuthFormScreen({
           />
         </>
       }>
-      {icon && height >= MIN_HEIGHT_FOR_ICON && (
-        <IconCircle icon={icon} tone="accent" size={64} />
-      )}
+      {!isShort && <Illustration name={illustration} size={96} />}
       <FormHeading title={title} description={description} />
       {children}
     </FormScreen>

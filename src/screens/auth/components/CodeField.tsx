@@ -1,14 +1,20 @@
 import type {ReactElement} from 'react';
-import type {Control, FieldPathByValue, FieldValues} from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {Button} from '../../../components/Button';
-import {FormTextField} from '../../../components/FormTextField';
+import {Pressable} from 'react-native';
+import {Field} from '../../../components/Field';
 import {showToast} from '../../../components/showToast';
 import {Text} from '../../../components/Text';
+import {useErrorText} from '../../../components/useErrorText';
 import {useRequestCode} from '../../../hooks/auth/useRequestCode';
 import {useResendCountdown} from '../../../hooks/auth/useResendCountdown';
 import {showErrorToast} from '../../../hooks/showErrorToast';
+import {CodeInput} from './CodeInput';
 
 interface CodeFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -29,23 +35,24 @@ function ResendButton({email}: {email: string}): ReactElement {
     });
   }
 
-  return (
-    <View className="-mb-4 min-h-11 items-end justify-center">
-      {seconds > 0 ? (
-        <Text variant="label" color="text-muted" className="px-1">
-          {t('auth.resendCodeIn', {seconds})}
-        </Text>
-      ) : (
-        <Button
-          variant="link"
-          size="small"
-          label={t('auth.resendCode')}
-          isPending={requestCode.isPending}
-          onPress={resendCode}
-          className="-mr-2.5"
-        />
-      )}
-    </View>
+  return seconds > 0 ? (
+    <Text variant="caption" color="text-muted" className="shrink">
+      {t('auth.resendCodeIn', {seconds})}
+    </Text>
+  ) : (
+    // The negative margins keep a 44-point touch target from growing the label row.
+    <Pressable
+      role="button"
+      aria-busy={requestCode.isPending}
+      disabled={requestCode.isPending}
+      onPress={resendCode}
+      className={`-mb-2 -mt-[18px] min-h-11 shrink justify-end pb-2 active:opacity-70 ${
+        requestCode.isPending ? 'opacity-40' : ''
+      }`}>
+      <Text variant="label" color="accent-text">
+        {t('auth.resendCode')}
+      </Text>
+    </Pressable>
   );
 }
 
@@ -56,28 +63,23 @@ export function CodeField<Values extends FieldValues>({
   email,
 }: CodeFieldProps<Values>): ReactElement {
   const {t} = useTranslation();
+  const {field, fieldState} = useController({control, name});
+  const error = useErrorText(fieldState.error);
+
   return (
-    <View>
-      <FormTextField
-        control={control}
-        name={name}
+    <Field
+      label={t('auth.code')}
+      hint={t('auth.codeHint')}
+      error={error}
+      accessory={<ResendButton email={email} />}>
+      <CodeInput
+        ref={field.ref}
         label={t('auth.code')}
-        placeholder="000000"
-        keyboardType="number-pad"
-        autoComplete="one-time-code"
-        autoFocus
-        style={styles.input}
+        value={field.value}
+        onChange={field.onChange}
+        onBlur={field.onBlur}
+        error={error}
       />
-      <ResendButton email={email} />
-    </View>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    fontSize: 26,
-    fontWeight: '700',
-    letterSpacing: 8,
-    textAlign: 'center',
-  },
-});
