@@ -133,6 +133,24 @@ test('at 320 x 568, the empty list has one create button, clear of the tab bar',
   expect(button!.y + button!.height).toBeLessThan(tab!.y);
 });
 
+test('a declined application leads to the other recruitments', async ({
+  createUser,
+  openApp,
+}) => {
+  const [owner, applicant] = [await createUser(), await createUser()];
+  const recruitmentId = await createRecruitment(owner);
+  const applicationId = await applyTo(applicant, recruitmentId);
+  await owner.api.post(`/applications/${applicationId}/decline`, {});
+  const page = await openApp(applicant);
+  await openDetail(page, recruitmentId);
+
+  await pressButton(page, '募集をさがす');
+
+  await expect(
+    page.getByRole('tab', {name: /同行者募集/, selected: true}),
+  ).toBeVisible();
+});
+
 test('club, date and condition filters narrow the list', async ({
   createUser,
   openApp,

@@ -142,6 +142,41 @@ test('an edit after a lost response replaces the post', async ({
   expect(ownPosts.map(post => post.body)).toEqual([POST_BODY]);
 });
 
+test('replacing a post with a photo keeps the earlier post until the photo is chosen again', async ({
+  createUser,
+  openApp,
+}) => {
+  const user = await createUser();
+  const listOwnPosts = async () =>
+    (await user.api.get('/posts')).items.filter(
+      post => post.author.user_id === user.user_id,
+    );
+  const page = await openApp(user);
+  const attachPhoto = async () =>
+    pickPhoto(
+      page.getByRole('button', {name: '写真を追加'}),
+      await createPhotoFile(page),
+    );
+  await openComposer(page);
+  await getPostField(page).fill('編集前の投稿');
+  await attachPhoto();
+  await submitWithLostResponse(page, '投稿する', '**/posts');
+  await getPostField(page).fill(POST_BODY);
+  await pressButton(page, '投稿する');
+
+  await pressButton(page, '編集後の内容に置き換える');
+  await expect(getVisibleText(page, /もう一度選んでください/)).toBeVisible();
+  expect(await listOwnPosts()).toMatchObject([{body: '編集前の投稿'}]);
+  await pressButton(page, '写真を取り消す');
+  await attachPhoto();
+  await pressButton(page, '投稿する');
+
+  await expect(getPostCard(page, POST_BODY)).toBeVisible();
+  expect(await listOwnPosts()).toMatchObject([
+    {body: POST_BODY, photo: {width: 900}},
+  ]);
+});
+
 for (const [buttonName, expectedBodies, expectedText] of [
   ['編集後の内容に置き換える', [COMMENT_BODY], ''],
   ['そのまま残す', ['編集前のコメント'], COMMENT_BODY],

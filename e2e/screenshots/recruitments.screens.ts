@@ -33,6 +33,8 @@ test('list, details and form', async ({demoUser, openApp}) => {
     fixtureId: open.game.fixture_id,
   });
   await captureScreen(page, 'recruitment-form');
+  await page.getByText('チケットは各自で').last().scrollIntoViewIfNeeded();
+  await captureScreen(page, 'recruitment-form-notes');
   for (const [name, {id}] of Object.entries({open, pending, accepted, own})) {
     await navigateTo(page, 'Games');
     await navigateTo(page, 'RecruitmentDetail', {recruitmentId: id});

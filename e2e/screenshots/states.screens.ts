@@ -34,7 +34,7 @@ async function captureRoutes(
         .first()
         .waitFor();
     }
-    if (state === 'empty') {
+    if (state === 'error' || state === 'empty') {
       await expect(
         page.getByRole('progressbar', {name: '読み込み中'}),
       ).toHaveCount(0);

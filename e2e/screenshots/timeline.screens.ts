@@ -1,6 +1,6 @@
+import path from 'node:path';
 import {
   captureScreen,
-  createPhotoFile,
   executeSql,
   expect,
   navigateTo,
@@ -9,6 +9,11 @@ import {
   test,
 } from '../support';
 import {submitWithLostResponse} from '../support/lostResponse';
+
+const SCENE_PATH = path.resolve(
+  __dirname,
+  '../../server/dev/assets/scenes/scene-1.jpg',
+);
 
 test('timeline', async ({demoUser, createUser, openApp, server}) => {
   const {items: posts} = await demoUser.api.get('/posts');
@@ -51,11 +56,13 @@ test('timeline', async ({demoUser, createUser, openApp, server}) => {
     .getByRole('textbox', {name: '本文'})
     .fill('今日は甲子園！ライトスタンドから声を届けます');
   await page.route('**/photos', route => route.abort());
-  await pickPhoto(
-    page.getByRole('button', {name: '写真を追加'}),
-    await createPhotoFile(page),
-  );
+  await pickPhoto(page.getByRole('button', {name: '写真を追加'}), SCENE_PATH);
+  await page.getByTestId('toast').click();
   await captureScreen(page, 'composer-upload-failed');
+  await page.unrouteAll();
+  await pressButton(page, 'もう一度試す');
+  await expect(page.getByRole('button', {name: '投稿する'})).toBeEnabled();
+  await captureScreen(page, 'composer-photo');
 
   await pressButton(page, '写真を取り消す');
   await submitWithLostResponse(page, '投稿する', '**/posts');

@@ -4,6 +4,7 @@ import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 
 import {CountBadge} from './CountBadge';
 import {Text} from './Text';
+import {COMPACT_FONT_SCALE} from './theme/typography';
 
 const SLIDE_CONFIG = {duration: 200};
 
@@ -61,6 +62,7 @@ export function SegmentedControl<Value extends string | number>({
             <View className="grow flex-row items-center justify-center gap-1.5 px-2 py-1">
               <Text
                 variant="label"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 color={isSelected ? 'on-inverse' : 'text-muted'}
                 className="shrink text-center">
                 {option.label}

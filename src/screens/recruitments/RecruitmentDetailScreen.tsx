@@ -23,8 +23,18 @@ export function RecruitmentDetailScreen({
     hasErrorCode(query.error, code),
   );
 
+  function showRecruitments(): void {
+    navigation.navigate(
+      'Tabs',
+      {screen: 'Games', params: {section: 'recruitments'}},
+      {pop: true},
+    );
+  }
+
   if (query.data && refusalCode === undefined) {
-    return <RecruitmentDetail recruitment={query.data} />;
+    return (
+      <RecruitmentDetail recruitment={query.data} onBrowse={showRecruitments} />
+    );
   }
   return (
     <ScrollScreen
@@ -36,12 +46,7 @@ export function RecruitmentDetailScreen({
           message={t(`recruitments.refusal.${refusalCode}.message`)}
           action={{
             label: t('recruitments.browse'),
-            onPress: () =>
-              navigation.navigate(
-                'Tabs',
-                {screen: 'Games', params: {section: 'recruitments'}},
-                {pop: true},
-              ),
+            onPress: showRecruitments,
           }}
         />
       ) : (

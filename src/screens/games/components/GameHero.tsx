@@ -28,18 +28,23 @@ function ClubColumn({
   side: 'home' | 'visitor';
 }): ReactElement {
   const {t} = useTranslation();
-  const badgeSize = useWindowClass().isShort ? 56 : 72;
+  const {isNarrow, isShort} = useWindowClass();
+  const badgeSize = isShort ? 56 : 72;
 
   return (
     <View className="flex-1 items-center" style={{marginTop: -badgeSize / 2}}>
       <ClubBadge clubId={clubId} size={badgeSize} />
       <Text
+        variant={isNarrow ? 'label' : 'body'}
         weight="bold"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         className="pt-1 text-center">
         {useClub(clubId).shortName}
       </Text>
-      <Text variant="caption" color="text-muted" className="text-center">
+      <Text
+        variant="caption"
+        color="text-muted"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {t(`games.game.${side}`)}
       </Text>
     </View>

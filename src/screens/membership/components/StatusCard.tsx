@@ -81,32 +81,34 @@ export function StatusCard({
   }
 
   return (
-    <Card glow="premium" className="gap-3 p-5">
-      <MemberLabel />
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
-          {t('membership.planName', {months: PLAN_MONTH_COUNTS[plan]})}
-        </Text>
-        <View>
-          <Tag
-            tone={STATE_TONES[state]}
-            label={t(`membership.${state}.label`)}
-          />
+    <>
+      <Card glow="premium" className="gap-3 p-5">
+        <MemberLabel />
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
+            {t('membership.planName', {months: PLAN_MONTH_COUNTS[plan]})}
+          </Text>
+          <View>
+            <Tag
+              tone={STATE_TONES[state]}
+              label={t(`membership.${state}.label`)}
+            />
+          </View>
         </View>
-      </View>
-      <DateRow
-        label={t(`membership.${state}.dateLabel`)}
-        instant={membership.grace_period_end ?? periodEnd}
-      />
-      {nextGrantAt !== null && (
-        <DateRow label={t('membership.nextGrant')} instant={nextGrantAt} />
-      )}
+        <DateRow
+          label={t(`membership.${state}.dateLabel`)}
+          instant={membership.grace_period_end ?? periodEnd}
+        />
+        {nextGrantAt !== null && (
+          <DateRow label={t('membership.nextGrant')} instant={nextGrantAt} />
+        )}
+      </Card>
       {state !== 'active' && (
         <Notice
           tone={STATE_TONES[state]}
           message={t(`membership.${state}.message`)}
         />
       )}
-    </Card>
+    </>
   );
 }

@@ -78,7 +78,8 @@ function SafetyMenuButton({
 
 export function RecruitmentDetail({
   recruitment,
-}: RecruitmentProps): ReactElement {
+  onBrowse,
+}: RecruitmentProps & {onBrowse: () => void}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {game, is_owner: isOwner} = recruitment;
@@ -88,15 +89,23 @@ export function RecruitmentDetail({
   const isGoing = isMember(recruitment) && isGameUpcoming(recruitment);
   const canApply = !isOwner && status === 'open';
 
-  const footer = conversationId ? (
-    <Button
-      icon="mail"
-      label={t('recruitments.detail.openChat')}
-      onPress={() => navigation.navigate('ChatRoom', {conversationId})}
-    />
-  ) : (
-    canApply && <ApplyButton recruitment={recruitment} />
-  );
+  function renderMainButton(): ReactElement | null {
+    if (conversationId) {
+      return (
+        <Button
+          icon="mail"
+          label={t('recruitments.detail.openChat')}
+          onPress={() => navigation.navigate('ChatRoom', {conversationId})}
+        />
+      );
+    }
+    if (canApply) {
+      return <ApplyButton recruitment={recruitment} />;
+    }
+    return isOwner || status === 'pending' ? null : (
+      <Button label={t('recruitments.browse')} onPress={onBrowse} />
+    );
+  }
 
   return (
     <ScrollScreen
@@ -110,7 +119,7 @@ export function RecruitmentDetail({
           right={!isOwner && <SafetyMenuButton recruitment={recruitment} />}
         />
       }
-      footer={footer}
+      footer={renderMainButton()}
       onRefresh={() => invalidateRoots('recruitments')}>
       <FixtureCard
         game={game}

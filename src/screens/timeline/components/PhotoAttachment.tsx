@@ -46,7 +46,7 @@ export function PhotoAttachment({
     return null;
   }
   return (
-    <View className="aspect-[8/5] w-full overflow-hidden rounded-field">
+    <View className="h-52 overflow-hidden rounded-field">
       <Photo
         url={upload.previewUri}
         label={t('timeline.photo.attached')}
