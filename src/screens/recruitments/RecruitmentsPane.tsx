@@ -8,7 +8,10 @@ import {PagedList} from '../../components/PagedList';
 import {TicketsSkeleton} from '../../components/TicketsSkeleton';
 import {useWindowClass} from '../../components/useWindowClass';
 import {invalidateRoots} from '../../hooks/queryKeys';
-import {useOpenRecruitments} from '../../hooks/recruitments/useRecruitments';
+import {
+  useOpenApplicationCount,
+  useOpenRecruitments,
+} from '../../hooks/recruitments/useRecruitments';
 import {OwnRecruitmentsLink} from './components/OwnRecruitmentsLink';
 import {RecruitmentCard} from './components/RecruitmentCard';
 import {
@@ -22,6 +25,7 @@ export function RecruitmentsPane(): ReactElement {
   const navigation = useNavigation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const query = useOpenRecruitments(filter);
+  const applicationCount = useOpenApplicationCount();
   const isFiltered = !isFilterEmpty(filter);
   // In a short window, a row of its own would put the empty state's action behind the tab bar.
   const {isShort} = useWindowClass();
@@ -44,10 +48,20 @@ export function RecruitmentsPane(): ReactElement {
         header={
           <>
             <ChipRow>
-              {isShort && <OwnRecruitmentsLink variant="chip" />}
+              {isShort && (
+                <OwnRecruitmentsLink
+                  variant="chip"
+                  applicationCount={applicationCount}
+                />
+              )}
               <RecruitmentFilters filter={filter} onChange={setFilter} />
             </ChipRow>
-            {!isShort && <OwnRecruitmentsLink variant="row" />}
+            {!isShort && (
+              <OwnRecruitmentsLink
+                variant="row"
+                applicationCount={applicationCount}
+              />
+            )}
           </>
         }
         skeleton={<TicketsSkeleton />}

@@ -6,16 +6,17 @@ import {Chip} from '../../../components/Chip';
 import {CountBadge} from '../../../components/CountBadge';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
-import {useOpenApplicationCount} from '../../../hooks/recruitments/useRecruitments';
 
 export function OwnRecruitmentsLink({
   variant,
+  applicationCount,
 }: {
   variant: 'row' | 'chip';
+  applicationCount: number;
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const badge = <CountBadge count={useOpenApplicationCount()} />;
+  const badge = <CountBadge count={applicationCount} />;
   const label = t('recruitments.mine.title');
 
   function openOwnRecruitments(): void {
