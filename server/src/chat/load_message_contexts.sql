@@ -3,16 +3,13 @@ SELECT (SELECT build_chat_message(messages) FROM messages
        (SELECT status = 'active' FROM users WHERE id = input.sender_id) AS "is_sender_active!",
        conversation.partner_id AS "recipient_id?",
        conversation.last_sequence_number AS "last_sequence_number?",
-       recipient.is_enabled AS "is_notification_enabled?",
-       recipient.push_session_ids AS "push_session_ids?"
+       conversation.is_enabled AS "is_notification_enabled?",
+       conversation.push_session_ids AS "push_session_ids?"
 FROM unnest($1::uuid[], $2::uuid[], $3::uuid[])
     WITH ORDINALITY AS input (conversation_id, sender_id, client_id, batch_index)
 LEFT JOIN LATERAL (
-    SELECT partner_id, last_sequence_number FROM visible_conversations(input.sender_id)
+    SELECT partner_id, last_sequence_number, is_enabled, push_session_ids
+    FROM visible_conversations(input.sender_id), notification_channels(partner_id, 'message')
     WHERE id = input.conversation_id LIMIT 1
 ) conversation ON true
-LEFT JOIN LATERAL (
-    SELECT is_enabled, push_session_ids FROM notification_recipients(input.sender_id, 'message')
-    WHERE user_id = conversation.partner_id LIMIT 1
-) recipient ON true
 ORDER BY input.batch_index

@@ -140,7 +140,7 @@ async fn lock_and_load_contexts(
     sqlx::query_file!("src/chat/lock_conversations.sql", &conversation_ids)
         .fetch_all(&mut *connection)
         .await?;
-    // LIMIT keeps each lateral subquery an index lookup per message, whatever the table statistics.
+    // LIMIT keeps the lateral subquery an index lookup per message, whatever the table statistics.
     let contexts = sqlx::query_file_as!(
         MessageContext,
         "src/chat/load_message_contexts.sql",

@@ -4,20 +4,15 @@ use chrono::{DateTime, Utc};
 use serde::Deserialize;
 use sqlx::PgConnection;
 use utoipa::IntoParams;
-use uuid::Uuid;
 
-use super::results::{
-    DiscoveredUser, ProfileRow, build_result_page, expand_fan_level_filter, expand_gender_filter,
-};
-use super::search::{Criteria, load_matching_rows};
+use super::results::{Criteria, DiscoveredUser, Scope, load_result_page};
 use crate::{
     auth::Viewer,
     error::{ApiError, ApiResult, ErrorCode},
-    fixtures::Game,
-    http::{Keyset, Page, Pager},
-    profiles::{FanLevel, Gender, UserSummary},
+    http::{Page, Pager},
+    profiles::{FanLevel, Gender},
     text::{build_lookup_key, parse_optional_text},
-    validation::{CLUB_IDS, PREFECTURE_CODES, validate_field},
+    validation::validate_field,
 };
 
 #[derive(Deserialize, IntoParams)]
@@ -57,67 +52,18 @@ pub(super) async fn load_home_page(
                        other values require GET /users/search";
         return Err(ApiError::new(ErrorCode::MembershipRequired, message));
     }
-    let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
-    let rows = load_rows(connection, viewer.user_id, filters, before, now).await?;
-    Ok(build_result_page(rows, pager))
-}
-
-/// Home has one statement per index, so that each keeps a good cached plan. Players differ too
-/// much in popularity for one plan, so their fans use the search statement.
-async fn load_rows(
-    connection: &mut PgConnection,
-    viewer_id: Uuid,
-    filters: &QuickFilters,
-    before: Keyset,
-    now: DateTime<Utc>,
-) -> ApiResult<Vec<ProfileRow>> {
     let player = validate_field(
         "favourite_player",
         parse_optional_text(filters.favourite_player.as_deref(), 40),
     )?;
-    let genders = expand_gender_filter(&filters.gender);
-    let fan_levels = expand_fan_level_filter(&filters.fan_level);
-    Ok(match (player, filters.club_id) {
-        (None, None) => sqlx::query_file_as!(
-            ProfileRow,
-            "src/discovery/list_home.sql",
-            viewer_id,
-            before.timestamp,
-            before.id,
-            genders as &[Gender],
-            fan_levels as &[FanLevel],
-            now,
-        )
-        .fetch_all(connection)
-        .await?,
-        (None, Some(club_id)) => sqlx::query_as!(
-            ProfileRow,
-            r#"SELECT summary AS "user!: UserSummary", last_login_at AS "last_login_at!",
-                      has_same_favourite_player AS "has_same_favourite_player!", shared_game AS "shared_game: Game"
-               FROM discoverable_profiles($1, $2, $3, $4, $5) profile, describe_profile($1, profile, $6)
-               WHERE club_id = $7
-               ORDER BY last_login_at DESC, user_id DESC
-               LIMIT get_page_query_limit()"#,
-            viewer_id,
-            before.timestamp,
-            before.id,
-            genders as &[Gender],
-            fan_levels as &[FanLevel],
-            now,
-            club_id,
-        )
-        .fetch_all(connection)
-        .await?,
-        (Some(player), club_id) => {
-            let criteria = Criteria {
-                earliest_login: DateTime::UNIX_EPOCH,
-                prefecture_codes: PREFECTURE_CODES.collect(),
-                club_ids: club_id.map_or_else(|| CLUB_IDS.collect(), |club_id| vec![club_id]),
-                genders,
-                fan_levels,
-                player_key: Some(build_lookup_key(&player)),
-            };
-            load_matching_rows(connection, viewer_id, &criteria, before, now).await?
-        }
-    })
+    let criteria = Criteria {
+        scope: player.map_or(Scope::Everyone, |player| Scope::PlayerFans {
+            player_key: build_lookup_key(&player),
+        }),
+        earliest_login: None,
+        gender: filters.gender,
+        fan_level: filters.fan_level,
+        club_ids: filters.club_id.map(|club_id| vec![club_id]),
+    };
+    load_result_page(connection, viewer.user_id, criteria, pager, now).await
 }

@@ -1,5 +1,5 @@
 SELECT summary AS "user!: UserSummary", last_login_at AS "last_login_at!",
        has_same_favourite_player AS "has_same_favourite_player!", shared_game AS "shared_game: Game"
-FROM discoverable_profiles($1, $2, $3, $4, $5) profile, describe_profile($1, profile, $6)
+FROM discoverable_profiles($1, $2, $3, $4, $5, $6, $7) profile, describe_profile($1, profile, $8)
 ORDER BY last_login_at DESC, user_id DESC
 LIMIT get_page_query_limit()

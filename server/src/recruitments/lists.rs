@@ -112,7 +112,8 @@ pub async fn list_open_recruitments(
              AND ($9::smallint IS NULL OR CASE
                  WHEN fixture_id IS NULL THEN $9 = (SELECT club_id FROM profiles WHERE user_id = owner_id)
                  ELSE fixture_id IN (
-                     SELECT id FROM fixtures WHERE date >= $2 AND $9 IN (home_club_id, away_club_id)
+                     SELECT id FROM fixtures
+                     WHERE date BETWEEN $2 AND $3 AND $9 IN (home_club_id, away_club_id)
                  )
              END)
            ORDER BY date, id

@@ -95,7 +95,7 @@ async fn list_attendees(
                   build_user_summary(profile, $6) AS "user!: UserSummary",
                   get_visible_seat_area(plan, $1) AS seat_area
            FROM matching_plans($1, $2, $3, $4, $5) plan
-           JOIN visible_profiles($1) profile USING (user_id)
+           JOIN profiles profile USING (user_id)
            WHERE (plan.created_at, plan.id) < ($7, $8)
            ORDER BY plan.created_at DESC, plan.id DESC
            LIMIT get_page_query_limit()"#,
@@ -140,7 +140,6 @@ async fn count_attendees(
     let count = sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM (
                SELECT FROM matching_plans($1, $2, $3, $4, $5) plan
-               JOIN visible_profiles($1) USING (user_id)
                ORDER BY plan.created_at DESC, plan.id DESC
                LIMIT $6
            ) attendees"#,

@@ -25,3 +25,4 @@ mod schedule;
 mod staff;
 mod support;
 mod timeline;
+mod upgrades;

@@ -1,3 +1,4 @@
 mod detail;
 mod home;
+mod random_filters;
 mod search;

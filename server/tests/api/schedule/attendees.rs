@@ -4,6 +4,7 @@ use tonaseki::schedule;
 use uuid::Uuid;
 
 use crate::{
+    blocks::support::insert_block,
     fixtures::support::{
         FIXTURE_ID, OTHER_FIXTURE_ID, create_plan, postpone_fixture, start_server_with_fixtures,
     },
@@ -177,6 +178,22 @@ async fn first_page_counts_the_attendees_of_all_pages(pool: PgPool) {
             .len(),
         22
     );
+}
+
+#[sqlx::test(migrations = false)]
+async fn count_of_all_pages_omits_blocked_and_suspended_attendees(pool: PgPool) {
+    let server = start_server_with_fixtures(&pool).await;
+    let viewer = server.create_user().await;
+    insert_block(&pool, &viewer, &create_attendee(&server, json!({})).await).await;
+    insert_block(&pool, &create_attendee(&server, json!({})).await, &viewer).await;
+    server
+        .suspend_user(&create_attendee(&server, json!({})).await)
+        .await;
+    for _ in 0..22 {
+        create_attendee(&server, json!({})).await;
+    }
+
+    assert_eq!(get_fixture_attendees(&viewer).await["attendee_count"], 22);
 }
 
 #[sqlx::test(migrations = false)]
