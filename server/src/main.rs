@@ -7,6 +7,7 @@ use std::{
 
 use anyhow::Context;
 use clap::{Args, Parser};
+use mimalloc::MiMalloc;
 use tokio::net::TcpListener;
 use tonaseki::{
     config::Settings,
@@ -24,6 +25,9 @@ use tonaseki::{
     staff::{self, CreateStaffArguments},
     state::{AppState, Services},
 };
+
+#[global_allocator]
+static ALLOCATOR: MiMalloc = MiMalloc;
 
 /// API server of the Tonaseki app. Each flag can be set as the environment variable of the same name.
 #[derive(Parser)]
