@@ -1,5 +1,7 @@
+import {NavigationContext} from '@react-navigation/native';
 import {focusManager, QueryClientProvider} from '@tanstack/react-query';
 import {act, renderHook, waitFor} from '@testing-library/react-native';
+import {updateCachedPages} from '../src/hooks/cachedPages';
 import {useCursorQuery} from '../src/hooks/useCursorQuery';
 import {queryClient} from '../src/store/queryClient';
 import './support';
@@ -9,6 +11,31 @@ const fetchPage = jest.fn(async (cursor = '0') => ({
   next_cursor: String(Number(cursor) + 1),
 }));
 
+const focusListeners = new Set<() => void>();
+let isScreenFocused = true;
+
+const navigation = {
+  isFocused: () => isScreenFocused,
+  addListener: (_: 'focus', listener: () => void) => {
+    focusListeners.add(listener);
+    return () => focusListeners.delete(listener);
+  },
+};
+
+beforeEach(() => {
+  isScreenFocused = true;
+});
+
+async function focusScreen() {
+  isScreenFocused = true;
+  await act(async () => focusListeners.forEach(listener => listener()));
+  await waitForFetches();
+}
+
+function invalidateList() {
+  return act(() => queryClient.invalidateQueries({queryKey: ['first']}));
+}
+
 function renderList() {
   return renderHook(
     ({name}) =>
@@ -17,7 +44,7 @@ function renderList() {
       initialProps: {name: 'first'},
       wrapper: ({children}) => (
         <QueryClientProvider client={queryClient}>
-          {children}
+          <NavigationContext value={navigation}>{children}</NavigationContext>
         </QueryClientProvider>
       ),
     },
@@ -82,4 +109,50 @@ it('keeps every page while another screen shows the list', async () => {
   await waitForFetches();
 
   expect(queryClient.getQueryData(['first']).pages).toHaveLength(10);
+});
+
+it.each([
+  [10, true, 10],
+  [10, false, 0],
+  [3, false, 3],
+])(
+  'with %i pages loaded and screen focus %s, refetches %i on invalidation',
+  async (pageCount, isFocused, expectedRequestCount) => {
+    await renderLoadedList(pageCount);
+    isScreenFocused = isFocused;
+
+    await invalidateList();
+
+    expect(fetchPage).toHaveBeenCalledTimes(expectedRequestCount);
+  },
+);
+
+it('refetches a long list once on focus after several invalidations', async () => {
+  await renderLoadedList(10);
+  isScreenFocused = false;
+  await invalidateList();
+  await invalidateList();
+
+  await focusScreen();
+
+  expect(fetchPage).toHaveBeenCalledTimes(10);
+});
+
+it('refetches an invalidated long list on focus after an edit of its cache', async () => {
+  await renderLoadedList(10);
+  isScreenFocused = false;
+  await invalidateList();
+  act(() => updateCachedPages(['first'], items => items));
+
+  await focusScreen();
+
+  expect(fetchPage).toHaveBeenCalledTimes(10);
+});
+
+it('requests nothing on focus without an invalidation', async () => {
+  await renderLoadedList(10);
+
+  await focusScreen();
+
+  expect(fetchPage).not.toHaveBeenCalled();
 });

@@ -21,11 +21,14 @@ export function trimCachedPages(queryKey: QueryKey): void {
   );
 }
 
-/** Replaces the items of each page of every cached list under `queryKey`. */
+/** Replaces the items of each page of every cached list under `queryKey`. An invalidated list stays invalidated. */
 export function updateCachedPages<Item>(
   queryKey: QueryKey,
   updateItems: (items: Item[], pageIndex: number) => Item[],
 ): void {
+  const invalidatedQueries = queryClient
+    .getQueryCache()
+    .findAll({queryKey, predicate: ({state}) => state.isInvalidated});
   queryClient.setQueriesData<CursorPages<Item>>(
     {queryKey},
     data =>
@@ -37,6 +40,7 @@ export function updateCachedPages<Item>(
         })),
       },
   );
+  invalidatedQueries.forEach(query => query.invalidate());
 }
 
 /** Returns the items of every cached list under `queryKey`. */

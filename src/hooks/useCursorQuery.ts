@@ -1,3 +1,4 @@
+import {NavigationContext} from '@react-navigation/native';
 import {
   hashKey,
   useInfiniteQuery,
@@ -6,7 +7,7 @@ import {
   type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useContext, useEffect} from 'react';
 import type {CursorPage} from '../services/api/types';
 import {queryClient} from '../store/queryClient';
 import {hasFewPages, trimCachedPages} from './cachedPages';
@@ -44,6 +45,16 @@ function flattenPages<Item>(
   return [...itemsById.values()];
 }
 
+function refetchIfInvalidated(queryHash: string): void {
+  void queryClient.refetchQueries(
+    {
+      predicate: query =>
+        query.queryHash === queryHash && query.state.isInvalidated,
+    },
+    {cancelRefetch: false},
+  );
+}
+
 /** Loads a `{items, next_cursor}` list. `data` is the items of all loaded pages. */
 export function useCursorQuery<Item>({
   fetchPage,
@@ -51,6 +62,7 @@ export function useCursorQuery<Item>({
   ...options
 }: CursorQueryOptions<Item>): CursorQuery<Item> {
   const queryHash = hashKey(options.queryKey);
+  const navigation = useContext(NavigationContext);
 
   // Declared first, so this hook's own observer is still subscribed during the cleanup.
   useEffect(
@@ -63,7 +75,19 @@ export function useCursorQuery<Item>({
     [queryHash],
   );
 
+  useEffect(
+    () =>
+      navigation?.addListener('focus', () => refetchIfInvalidated(queryHash)),
+    [navigation, queryHash],
+  );
+
   const result = useInfiniteQuery({
+    // An invalidation of a long list that is off screen takes effect when its screen is focused.
+    // A fetch in flight must be restarted, because its result would clear the invalidation.
+    enabled: ({state}) =>
+      hasFewPages(state.data) ||
+      state.fetchStatus === 'fetching' ||
+      navigation?.isFocused() === true,
     // A list that the user has scrolled far into stays in place.
     refetchOnWindowFocus: query => hasFewPages(query.state.data),
     refetchOnReconnect: query => hasFewPages(query.state.data),

@@ -13,7 +13,7 @@ export function findListedConversation(
   );
 }
 
-/** A fetch in flight would overwrite an edit, and an edit would mark a stale list as fresh. */
+/** A fetch in flight would overwrite an edit, and an invalidated list may lack earlier changes. */
 function findEditableConversation(
   conversationId: string,
 ): Conversation | undefined {

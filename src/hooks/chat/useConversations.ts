@@ -1,18 +1,17 @@
 import {
   useQuery,
-  type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 import {CONVERSATION_LIST_KEY, getConversationKey} from './chatKeys';
 import {findListedConversation} from './conversationList';
 
 export type Conversation = Schemas['Conversation'];
 
-export function useConversationList(): UseInfiniteQueryResult<Conversation[]> {
+export function useConversationList(): CursorQuery<Conversation> {
   return useCursorQuery<Conversation>({
     queryKey: CONVERSATION_LIST_KEY,
     fetchPage: (cursor, signal) =>

@@ -1,15 +1,12 @@
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {Schemas} from '../../services/api/types';
 import {QUERY_ROOTS} from '../queryKeys';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 
 export type LikeDirection = 'received' | 'sent';
 export type LikedUser = Schemas['LikedUser'];
 
-export function useLikeList(
-  direction: LikeDirection,
-): UseInfiniteQueryResult<LikedUser[]> {
+export function useLikeList(direction: LikeDirection): CursorQuery<LikedUser> {
   return useCursorQuery({
     queryKey: [...QUERY_ROOTS.likes, direction],
     fetchPage: (cursor, signal) =>

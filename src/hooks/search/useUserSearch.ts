@@ -1,10 +1,9 @@
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
 import {hasErrorCode} from '../../services/api/ApiError';
 import {api, unwrapResponse} from '../../services/api/client';
 import type {CursorPage, Schemas} from '../../services/api/types';
 import type {SearchFilters} from '../../store/searchFilters';
 import {invalidateRoots, QUERY_ROOTS} from '../queryKeys';
-import {useCursorQuery} from '../useCursorQuery';
+import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 
 type SearchResult = Schemas['DiscoveredUser'];
 
@@ -36,7 +35,7 @@ async function fetchSearchPage(
 
 export function useUserSearch(
   filters: SearchFilters,
-): UseInfiniteQueryResult<SearchResult[]> {
+): CursorQuery<SearchResult> {
   return useCursorQuery({
     queryKey: [...QUERY_ROOTS.users, 'search', filters],
     fetchPage: (cursor, signal) => fetchSearchPage(filters, cursor, signal),

@@ -6,7 +6,8 @@ import {ChipRow} from '../../components/ChipRow';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
 import {UserGrid} from '../../components/UserGrid';
-import {refreshUserLists, useUserList} from '../../hooks/discovery/useUserList';
+import {useUserList} from '../../hooks/discovery/useUserList';
+import {invalidateRoots} from '../../hooks/queryKeys';
 import {useMe} from '../../hooks/session/useMe';
 import {MainTabHeader} from '../common/MainTabHeader';
 import {DailyLikeBanner} from './components/DailyLikeBanner';
@@ -14,7 +15,8 @@ import {DailyLikeBanner} from './components/DailyLikeBanner';
 const QUICK_FILTERS = ['sameClub', 'beginners', 'womenOnly'] as const;
 const NO_FILTERS = {sameClub: false, beginners: false, womenOnly: false};
 
-export function HomeScreen(): ReactElement {
+/** Holds the query, so that loading a page does not render the tab header. */
+function HomeGrid(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {data: me} = useMe();
@@ -59,7 +61,7 @@ export function HomeScreen(): ReactElement {
     />
   ) : (
     <EmptyState
-      illustration="noMatches"
+      illustration="noAttendees"
       title={t('discovery.noUsers.title')}
       message={t('discovery.noUsers.message')}
       action={{
@@ -70,14 +72,22 @@ export function HomeScreen(): ReactElement {
   );
 
   return (
+    <UserGrid
+      query={query}
+      items={query.data}
+      header={header}
+      empty={empty}
+      onRefresh={() => invalidateRoots('users', 'me')}
+    />
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const {t} = useTranslation();
+
+  return (
     <Screen header={<MainTabHeader title={t('common.appName')} />}>
-      <UserGrid
-        query={query}
-        items={query.data}
-        header={header}
-        empty={empty}
-        onRefresh={refreshUserLists}
-      />
+      <HomeGrid />
     </Screen>
   );
 }
