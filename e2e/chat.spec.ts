@@ -10,10 +10,13 @@ import {
 import {
   connectLive,
   createChat,
+  createCompanionChat,
   createNumberedBodies,
   expectBodies,
   getBubble,
   getComposer,
+  MEETING_NOTE,
+  openMessageMenu,
   postMessages,
   readBodiesFrom,
   sendMessage,
@@ -121,7 +124,7 @@ test('a draft survives a restart', async ({createUser, openApp}) => {
   await expect(getComposer(page)).toHaveValue('書きかけです');
 });
 
-test('a long press on a received message opens the safety menu', async ({
+test('the menu of a received message opens the report form', async ({
   createUser,
   openApp,
 }) => {
@@ -129,10 +132,74 @@ test('a long press on a received message opens the safety menu', async ({
   await postMessages(natsuki, conversationId, ['チケット売ります']);
   const page = await openApp(mio, {path});
 
-  await getBubble(page, 'チケット売ります').hover();
-  await page.mouse.down();
+  await openMessageMenu(page, 'チケット売ります');
+  await pressButton(page, /^このメッセージを通報/);
 
-  await expect.poll(() => getCurrentRouteName(page)).toBe('SafetyMenu');
+  await expect.poll(() => getCurrentRouteName(page)).toBe('Report');
+});
+
+test('the menu of a message copies its exact text', async ({
+  createUser,
+  openApp,
+}) => {
+  const body = '12時半に駅の東改札で待っています';
+  const {mio, natsuki, conversationId, path} = await createChat(createUser);
+  await postMessages(natsuki, conversationId, [body]);
+  const page = await openApp(mio, {path});
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+
+  await openMessageMenu(page, body);
+  await pressButton(page, 'コピー');
+
+  await expect(getVisibleText(page, 'コピーしました')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(body);
+});
+
+test('the safety advice is in view at the end of a long room', async ({
+  createUser,
+  openApp,
+}) => {
+  const {mio, natsuki, conversationId, path} = await createChat(createUser);
+  await postMessages(natsuki, conversationId, createNumberedBodies(30));
+
+  const page = await openApp(mio, {path});
+
+  await expect(getBubble(page, '第30球')).toBeInViewport();
+  await expect(
+    getVisibleText(page, '安心してトークするために'),
+  ).toBeInViewport();
+});
+
+test('the ticket of a companion room stays compact with the longest venue and note', async ({
+  createUser,
+  openApp,
+}) => {
+  const {mio, path} = await createCompanionChat(createUser, {
+    fixture_id: null,
+    venue: '市民球場'.repeat(15),
+    meeting_note: '正面ゲート'.repeat(60),
+  });
+  const page = await openApp(mio, {path});
+
+  await page.setViewportSize({width: 320, height: 568});
+
+  const {height} = await page.getByTestId('compact-ticket').boundingBox();
+  expect(height).toBeLessThan(64);
+});
+
+test('the ticket of a companion room leads to the meeting note and the recruitment', async ({
+  createUser,
+  openApp,
+}) => {
+  const {mio, path} = await createCompanionChat(createUser);
+  const page = await openApp(mio, {path});
+
+  await page.getByTestId('compact-ticket').click();
+  await expect(page.getByRole('dialog').getByText(MEETING_NOTE)).toBeVisible();
+  await pressButton(page, '募集を見る');
+
+  await expect.poll(() => getCurrentRouteName(page)).toBe('RecruitmentDetail');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('an open room disappears when the partner blocks the user', async ({

@@ -200,6 +200,7 @@ test('the safety advice of a first chat stays dismissed after a restart', async 
   const page = await openApp(user);
   await navigateTo(page, 'ChatRoom', {conversationId});
 
+  await pressButton(page, '安心してトークするために');
   await pressButton(page, 'わかりました');
   await restartApp(page);
   await navigateTo(page, 'ChatRoom', {conversationId});

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {MessageBubble} from '../../src/screens/chat/components/MessageBubble';
+import {RoomHeader} from '../../src/screens/chat/components/RoomHeader';
 import {createMessage, createMessages, PAGE_SIZE} from './support/factories';
 import {
   getComposer,
@@ -13,6 +14,13 @@ jest.mock('../../src/screens/chat/components/MessageBubble', () => ({
   MessageBubble: jest.fn(
     jest.requireActual('../../src/screens/chat/components/MessageBubble')
       .MessageBubble,
+  ),
+}));
+
+jest.mock('../../src/screens/chat/components/RoomHeader', () => ({
+  RoomHeader: jest.fn(
+    jest.requireActual('../../src/screens/chat/components/RoomHeader')
+      .RoomHeader,
   ),
 }));
 
@@ -44,6 +52,20 @@ it('renders only the new row when a message arrives', async () => {
 
   await screen.findByText('メッセージ 9');
   expect(getRenderedBodies()).toEqual(['メッセージ 9']);
+});
+
+it('does not render the header when a message arrives', async () => {
+  await renderRoom(createMessages(8));
+  RoomHeader.mockClear();
+
+  await receiveFrame({
+    type: 'message.new',
+    ...createMessage(9),
+    should_notify: true,
+  });
+
+  await screen.findByText('メッセージ 9');
+  expect(RoomHeader).not.toHaveBeenCalled();
 });
 
 it('renders only the new row when the user sends', async () => {

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect, type Locator, type Page} from '@playwright/test';
-import {addDays, getJstToday} from '../../src/utils/dates';
+import {addDays, toJstDate} from '../../src/utils/dates';
 import type {TestUser} from './fixtures';
 import {pressButton} from './interactions';
 
@@ -25,8 +25,9 @@ export async function createChat(createUser: CreateUser) {
 }
 
 /** Creates a recruitment, with `MEETING_NOTE`, for the next game on the schedule. */
-export async function createRecruitment(owner: TestUser) {
-  const from = addDays(getJstToday(), 1);
+export async function createRecruitment(owner: TestUser, fields: object = {}) {
+  const {now} = await owner.api.get('/dev/clock');
+  const from = addDays(toJstDate(now), 1);
   const {items} = await owner.api.get(
     `/fixtures?from=${from}&to=${addDays(from, 7)}`,
   );
@@ -37,14 +38,18 @@ export async function createRecruitment(owner: TestUser) {
     conditions: [],
     note: '外野で応援しましょう',
     meeting_note: MEETING_NOTE,
+    ...fields,
   });
 }
 
 /** Creates the conversation in which なつき has accepted みお's application. */
-export async function createCompanionChat(createUser: CreateUser) {
+export async function createCompanionChat(
+  createUser: CreateUser,
+  recruitmentFields: object = {},
+) {
   const mio = await createUser({nickname: 'みお'});
   const natsuki = await createUser({nickname: 'なつき'});
-  const recruitment = await createRecruitment(natsuki);
+  const recruitment = await createRecruitment(natsuki, recruitmentFields);
   const application = await mio.api.post(
     `/recruitments/${recruitment.id}/applications`,
   );
@@ -92,6 +97,20 @@ export async function sendMessage(page: Page, text: string) {
 
 export function getBubble(page: Page, text: string): Locator {
   return page.getByTestId('message-list').getByText(text, {exact: true});
+}
+
+export async function openMessageMenu(page: Page, text: string) {
+  await getBubble(page, text).hover();
+  await page.mouse.down();
+  await page.getByRole('button', {name: 'コピー', exact: true}).waitFor();
+  await page.mouse.up();
+}
+
+/** Dismisses the safety advice of the open room. */
+export async function dismissAdvice(page: Page) {
+  await pressButton(page, /^(安心してトークするために|はじめて会う前に)$/);
+  await pressButton(page, 'わかりました');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 }
 
 /** The messages on screen, from top to bottom. A recycling list's DOM order differs from that. */

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {ClubBadge} from './ClubBadge';
@@ -12,7 +12,8 @@ interface AvatarProps {
   hasRing?: boolean;
 }
 
-export function Avatar({
+/** Memoized, because a recycled message row keeps its avatar. */
+export const Avatar = memo(function AvatarContent({
   user,
   size = 48,
   hasBadge = false,
@@ -33,4 +34,4 @@ export function Avatar({
       )}
     </View>
   );
-}
+});

@@ -12,6 +12,7 @@ import Card from 'iconsax-react-native/dist/cjs/Card';
 import Clock from 'iconsax-react-native/dist/cjs/Clock';
 import CloseCircle from 'iconsax-react-native/dist/cjs/CloseCircle';
 import CloudCross from 'iconsax-react-native/dist/cjs/CloudCross';
+import Copy from 'iconsax-react-native/dist/cjs/Copy';
 import Crown from 'iconsax-react-native/dist/cjs/Crown';
 import DocumentDownload from 'iconsax-react-native/dist/cjs/DocumentDownload';
 import DocumentText from 'iconsax-react-native/dist/cjs/DocumentText';
@@ -73,6 +74,7 @@ export const ICONS = {
   clock: Clock,
   close: CloseCircle,
   comment: Message,
+  copy: Copy,
   crown: Crown,
   document: DocumentText,
   down: ArrowDown2,

@@ -35,7 +35,7 @@ export function ChatsScreen(): ReactElement {
         empty={
           hasNewFriends ? (
             <EmptyState
-              illustration="noChats"
+              illustration="noComments"
               title={t('chat.list.greetTitle')}
               message={t('chat.list.greetMessage')}
             />

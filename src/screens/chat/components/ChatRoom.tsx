@@ -1,14 +1,11 @@
 import {useRef, type ReactElement} from 'react';
 import {ComposerScreen} from '../../../components/ComposerScreen';
-import {LoadFallback} from '../../../components/LoadFallback';
 import type {Conversation} from '../../../hooks/chat/useConversations';
-import {useRoomHistory} from '../../../hooks/chat/useRoomHistory';
-import {ConversationGame} from './ConversationGame';
-import {ConversationStarters} from './ConversationStarters';
 import {MessageComposer} from './MessageComposer';
-import {MessageList, type MessageListHandle} from './MessageList';
-import {MessagesSkeleton} from './MessagesSkeleton';
+import type {MessageListHandle} from './MessageList';
+import {PinnedBars} from './PinnedBars';
 import {RoomHeader} from './RoomHeader';
+import {RoomMessages} from './RoomMessages';
 
 export function ChatRoom({
   conversation,
@@ -16,7 +13,6 @@ export function ChatRoom({
   conversation: Conversation;
 }): ReactElement {
   const {id, partner} = conversation;
-  const {rows, query, olderHistory} = useRoomHistory(conversation);
   const listRef = useRef<MessageListHandle>(null);
 
   return (
@@ -30,22 +26,8 @@ export function ChatRoom({
           onQueued={() => listRef.current?.scrollToLatest()}
         />
       }>
-      <ConversationGame conversationId={id} />
-      {rows === undefined && (
-        <LoadFallback query={query} skeleton={<MessagesSkeleton />} />
-      )}
-      {rows?.length === 0 && (
-        <ConversationStarters conversation={conversation} />
-      )}
-      {rows !== undefined && rows.length > 0 && (
-        <MessageList
-          ref={listRef}
-          conversationId={id}
-          rows={rows}
-          partner={partner}
-          {...olderHistory}
-        />
-      )}
+      <PinnedBars conversationId={id} />
+      <RoomMessages conversation={conversation} listRef={listRef} />
     </ComposerScreen>
   );
 }

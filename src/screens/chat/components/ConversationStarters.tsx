@@ -5,11 +5,11 @@ import {Avatar} from '../../../components/Avatar';
 import {useClub} from '../../../components/ClubsContext';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
+import {useWindowClass} from '../../../components/useWindowClass';
 import {useConversationGame} from '../../../hooks/chat/useConversationGame';
 import type {Conversation} from '../../../hooks/chat/useConversations';
 import {useMe} from '../../../hooks/session/useMe';
 import {getDraft, setDraft} from '../../../store/chat/drafts';
-import {RoomAdvice} from './RoomAdvice';
 
 function useStarters({id, partner}: Conversation): string[] {
   const {t} = useTranslation();
@@ -42,6 +42,7 @@ export function ConversationStarters({
   const {t} = useTranslation();
   const {id, partner} = conversation;
   const starters = useStarters(conversation);
+  const {isShort} = useWindowClass();
 
   function appendToDraft(starter: string): void {
     setDraft(id, [getDraft(id), starter].filter(Boolean).join('\n'));
@@ -50,10 +51,10 @@ export function ConversationStarters({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerClassName="grow justify-center gap-5 px-gutter py-4">
-      <View className="items-center gap-2">
-        <Avatar user={partner} size={88} hasRing hasBadge />
-        <Text role="heading" variant="heading" className="mt-1 text-center">
+      contentContainerClassName="grow justify-center gap-4 px-gutter py-3">
+      <View className="items-center gap-1">
+        {!isShort && <Avatar user={partner} size={88} hasRing hasBadge />}
+        <Text role="heading" variant="heading" className="mt-2 text-center">
           {t('chat.starters.title', {nickname: partner.nickname})}
         </Text>
         <Text
@@ -76,7 +77,6 @@ export function ConversationStarters({
           </Pressable>
         ))}
       </View>
-      <RoomAdvice conversationId={id} />
     </ScrollView>
   );
 }

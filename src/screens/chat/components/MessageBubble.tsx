@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {Text} from '../../../components/Text';
 import type {
   MessageRowData,
@@ -19,10 +19,18 @@ const CLASS_NAMES: Record<MessageStatus, string> = {
   refused: UNSENT_CLASS_NAME,
 };
 
+interface MessageBubbleProps extends Pick<MessageRowData, 'body' | 'status'> {
+  accessibilityHint?: string;
+  /** Without it, a long press selects the text. */
+  onLongPress?: (body: string) => void;
+}
+
 export function MessageBubble({
   body,
   status,
-}: Pick<MessageRowData, 'body' | 'status'>): ReactElement {
+  accessibilityHint,
+  onLongPress,
+}: MessageBubbleProps): ReactElement {
   const {t} = useTranslation();
   const isOwn = status !== 'received';
 
@@ -36,14 +44,18 @@ export function MessageBubble({
     );
   }
   return (
-    <View
-      className={`shrink rounded-[22px] border px-3.5 py-2.5 ${CLASS_NAMES[status]}`}>
+    <Pressable
+      accessibilityHint={accessibilityHint}
+      disabled={onLongPress === undefined}
+      onLongPress={() => onLongPress?.(body)}
+      className={`shrink rounded-[22px] border px-3.5 py-2.5 active:opacity-60 ${CLASS_NAMES[status]}`}>
       <Text
         testID="message-body"
-        selectable={isOwn}
+        isUserText
+        selectable={onLongPress === undefined}
         color={isOwn ? 'on-accent' : 'text'}>
         {body}
       </Text>
-    </View>
+    </Pressable>
   );
 }

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {
   memo,
@@ -11,7 +10,6 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Keyboard,
   View,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
@@ -22,16 +20,15 @@ import type {DisplayUser} from '../../../components/useUserLabels';
 import type {MessageRowData} from '../../../hooks/chat/messageRows';
 import type {OlderHistory} from '../../../hooks/chat/useRoomHistory';
 import {removeQueuedMessages} from '../../../store/chat/messageQueue';
+import {MessageMenu, type MenuMessage} from './MessageMenu';
 import {MessageRow} from './MessageRow';
 import {OlderHistoryStatus} from './OlderHistoryStatus';
-import {RoomAdvice} from './RoomAdvice';
 
 export interface MessageListHandle {
   scrollToLatest: () => void;
 }
 
 interface MessageListProps extends OlderHistory {
-  conversationId: string;
   rows: MessageRowData[];
   partner: DisplayUser;
   ref: Ref<MessageListHandle>;
@@ -45,21 +42,28 @@ const VISIBLE_CONTENT_POSITION = {
 };
 const CONTENT_STYLE = {paddingBottom: 8};
 
-/** Memoized, because each render of a FlashList measures its cells, and the room renders for every request that it makes. */
+/** A recycled cell of the same type keeps its views, including the avatar. */
+function getRowType({status, isContinuation}: MessageRowData): string {
+  if (status !== 'received') {
+    return 'own';
+  }
+  return isContinuation ? 'received' : 'receivedWithAvatar';
+}
+
+/** Memoized, because each render of a FlashList measures its cells, and its parent renders for every request that it makes. */
 export const MessageList = memo(function MessageListContent({
-  conversationId,
   rows,
   partner,
   ref,
   ...olderHistory
 }: MessageListProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const listRef = useRef<FlashListRef<MessageRowData>>(null);
   const [initialIndex] = useState(rows.length - 1);
   const [isFollowing, setIsFollowing] = useState(true);
   const [deletionClientId, setDeletionClientId] = useState<string | null>(null);
-  const {user_id: userId, nickname} = partner;
+  const [menuMessage, setMenuMessage] = useState<MenuMessage>();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   function scrollToLatest(): void {
     listRef.current?.scrollToEnd({animated: false});
@@ -67,18 +71,10 @@ export const MessageList = memo(function MessageListContent({
 
   useImperativeHandle(ref, () => ({scrollToLatest}));
 
-  const openSafetyMenu = useCallback(
-    (messageId: string): void => {
-      Keyboard.dismiss();
-      navigation.navigate('SafetyMenu', {
-        targetType: 'message',
-        targetId: messageId,
-        userId,
-        nickname,
-      });
-    },
-    [navigation, userId, nickname],
-  );
+  const openMenu = useCallback((message: MenuMessage): void => {
+    setMenuMessage(message);
+    setIsMenuOpen(true);
+  }, []);
 
   function trackScrollPosition({
     nativeEvent: {contentOffset, contentSize, layoutMeasurement},
@@ -111,12 +107,12 @@ export const MessageList = memo(function MessageListContent({
         testID="message-list"
         data={rows}
         keyExtractor={row => row.id}
-        getItemType={row => (row.status === 'received' ? 'received' : 'own')}
+        getItemType={getRowType}
         renderItem={({item}) => (
           <MessageRow
             {...item}
             partner={partner}
-            onOpenSafetyMenu={openSafetyMenu}
+            onOpenMenu={openMenu}
             onDelete={setDeletionClientId}
           />
         )}
@@ -128,13 +124,7 @@ export const MessageList = memo(function MessageListContent({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={
-          olderHistory.hasMore ? (
-            <OlderHistoryStatus {...olderHistory} />
-          ) : (
-            <View className="px-gutter pt-2">
-              <RoomAdvice conversationId={conversationId} />
-            </View>
-          )
+          olderHistory.hasMore ? <OlderHistoryStatus {...olderHistory} /> : null
         }
       />
       {!isFollowing && (
@@ -144,6 +134,14 @@ export const MessageList = memo(function MessageListContent({
           label={t('chat.room.scrollToLatest')}
           onPress={scrollToLatest}
           className="absolute bottom-2 right-6"
+        />
+      )}
+      {menuMessage && (
+        <MessageMenu
+          message={menuMessage}
+          partner={partner}
+          isOpen={isMenuOpen}
+          onClose={() => setIsMenuOpen(false)}
         />
       )}
       <ConfirmSheet

@@ -1,6 +1,6 @@
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
@@ -12,13 +12,14 @@ import {
   type IsoDate,
 } from '../../../utils/dates';
 import {MessageBubble} from './MessageBubble';
+import type {MenuMessage} from './MessageMenu';
 import {SendFailure} from './SendFailure';
 
 const AVATAR_SIZE = 30;
 
 interface MessageRowProps extends MessageRowData {
   partner: PhotoUser;
-  onOpenSafetyMenu: (messageId: string) => void;
+  onOpenMenu: (message: MenuMessage) => void;
   onDelete: (clientId: string) => void;
 }
 
@@ -72,11 +73,23 @@ export const MessageRow = memo(function MessageRowContent({
   separatorDate,
   isContinuation,
   partner,
-  onOpenSafetyMenu,
+  onOpenMenu,
   onDelete,
 }: MessageRowProps): ReactElement {
   const {t} = useTranslation();
-  const bubble = <MessageBubble body={body} status={status} />;
+  const isReceived = status === 'received';
+  const bubble = (
+    <MessageBubble
+      body={body}
+      status={status}
+      accessibilityHint={
+        isReceived
+          ? t('chat.message.receivedHint', {nickname: partner.nickname})
+          : t('chat.message.ownHint')
+      }
+      onLongPress={text => onOpenMenu({id, body: text, isReceived})}
+    />
+  );
   const deliveryStatus = (
     <DeliveryStatus status={status} timestamp={timestamp} />
   );
@@ -86,20 +99,12 @@ export const MessageRow = memo(function MessageRowContent({
       testID={`message-${status}`}
       className={`px-gutter ${isContinuation ? 'pt-1.5' : 'pt-3'}`}>
       {separatorDate !== undefined && <DateSeparator date={separatorDate} />}
-      {status === 'received' ? (
+      {isReceived ? (
         <View className="flex-row items-end gap-1.5">
           <View aria-hidden style={{width: AVATAR_SIZE}}>
             {!isContinuation && <Avatar user={partner} size={AVATAR_SIZE} />}
           </View>
-          <Pressable
-            accessibilityHint={t('chat.message.receivedHint', {
-              nickname: partner.nickname,
-            })}
-            disabled={body === null}
-            onLongPress={() => onOpenSafetyMenu(id)}
-            className="shrink active:opacity-70">
-            {bubble}
-          </Pressable>
+          {bubble}
           {deliveryStatus}
         </View>
       ) : (
