@@ -13,9 +13,13 @@ const MESSAGE_PAGE_SIZE = 50;
 const HOME_PAGE_COUNT = 50;
 const HOME_PAGE_SIZE = 20;
 const SAMPLE_COUNT = 10;
+const START_UP_DELAY_MS = 2000;
 
 /** Returns a function that runs an action `count` times and prints its main-thread CPU time. */
 async function startMeasuring(page: Page) {
+  // The start-up requests and Home's first render must not count towards the first action.
+  await page.getByTestId('user-card').first().waitFor();
+  await page.waitForTimeout(START_UP_DELAY_MS);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', {
     rate: CPU_THROTTLING_RATE,
@@ -96,7 +100,6 @@ test(`a room of ${MESSAGE_COUNT} messages`, async ({
     [conversationId, MESSAGE_COUNT],
   );
   const page = await openApp(mio);
-  await page.waitForLoadState('networkidle');
   const measure = await startMeasuring(page);
 
   async function measureLiveUse(loadedCount: number) {
@@ -131,7 +134,6 @@ test(`${HOME_PAGE_COUNT} pages of Home`, async ({createUser, openApp}) => {
     await Promise.all(Array.from({length: HOME_PAGE_SIZE}, () => createUser()));
   }
   const page = await openApp(await createUser());
-  await page.waitForLoadState('networkidle');
   const measure = await startMeasuring(page);
 
   await measure('Next page of Home', HOME_PAGE_COUNT - 1, () =>
