@@ -46,6 +46,26 @@ test('a favourite player lists fans who typed the name differently', async ({
   ).toHaveCount(2);
 });
 
+test('the header of a profile shows the name once the photo has scrolled away', async ({
+  createUser,
+  openApp,
+}) => {
+  const other = await createUser({
+    nickname: 'なつき',
+    bio: '外野席が好きです。'.repeat(30),
+  });
+  const page = await openApp(await createUser());
+  await page.setViewportSize({width: 320, height: 568});
+  await navigateTo(page, 'UserDetail', {userId: other.user_id});
+  const header = page.getByTestId('profile-header');
+  await expect(page.getByRole('heading', {name: 'なつき'})).toBeInViewport();
+  await expect(header).toHaveText('');
+
+  await page.getByText('推し球団').scrollIntoViewIfNeeded();
+
+  await expect(header).toHaveText('なつき');
+});
+
 test('axe finds no serious violation from Home to the low-balance sheet', async ({
   createUser,
   demoUser,

@@ -45,7 +45,7 @@ function getCommonalityLabel(
         });
   }
   return user.has_same_favourite_player
-    ? t('components.samePlayer')
+    ? t(isNarrow ? 'components.samePlayerShort' : 'components.samePlayer')
     : undefined;
 }
 

@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {Avatar} from './Avatar';
@@ -15,14 +16,30 @@ interface UserRowProps {
   children?: ReactNode;
 }
 
+/** Each label is its own text, so the line wraps only between labels. */
+function ProfileLine({user}: {user: DisplayUser}): ReactElement {
+  const {t} = useTranslation();
+  const {age, gender, prefecture, fanLevel} = useUserLabels(user);
+  const labels = [age, gender, prefecture, fanLevel].filter(Boolean);
+
+  return (
+    <View className="flex-row flex-wrap">
+      {labels.map((label, index) => (
+        <Text key={label} variant="caption" color="text-muted">
+          {label}
+          {index < labels.length - 1 && t('components.separator')}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 export function UserRow({
   user,
   onPress,
   trailing,
   children,
 }: UserRowProps): ReactElement {
-  const {age, gender, prefecture, fanLevel, joinLabels} = useUserLabels(user);
-
   return (
     <View className="flex-row items-center gap-2">
       <Pressable
@@ -35,9 +52,7 @@ export function UserRow({
           <Text weight="bold" numberOfLines={1}>
             {user.nickname}
           </Text>
-          <Text variant="caption" color="text-muted">
-            {joinLabels(age, gender, prefecture, fanLevel)}
-          </Text>
+          <ProfileLine user={user} />
           {children}
         </View>
         {onPress && !trailing && (

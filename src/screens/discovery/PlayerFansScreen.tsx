@@ -31,13 +31,15 @@ export function PlayerFansScreen({
               <Text variant="caption" color="text-muted">
                 {t('discovery.detail.favouritePlayer')}
               </Text>
-              <Text variant="title">{playerName}</Text>
+              <Text variant="title" numberOfLines={2}>
+                {playerName}
+              </Text>
             </View>
           </Card>
         }
         empty={
           <EmptyState
-            illustration="noMatches"
+            illustration="noPosts"
             title={t('discovery.playerFans.emptyTitle')}
             message={t('discovery.playerFans.emptyMessage')}
             action={{

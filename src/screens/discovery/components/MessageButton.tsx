@@ -15,7 +15,7 @@ export function MessageButton({user}: {user: UserDetail}): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   // In a narrow window, the icon would push the like button to a second row.
-  const hasIcon = !useWindowClass().isNarrow;
+  const hasIcon = !useWindowClass().isNarrow || user.is_friend;
   const openConversation = useOpenConversation();
   const [isBalanceLow, setIsBalanceLow] = useState(false);
   const {conversation_id: conversationId, message_cost: cost} = user;

@@ -23,7 +23,7 @@ export function ProfileHeader({
 }: ProfileHeaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {background} = useThemeColors();
+  const {background, border} = useThemeColors();
   const {top} = useSafeAreaInsets();
   const isOpaque = title !== undefined;
   const fadeStyle = useAnimatedStyle(() => ({
@@ -32,6 +32,7 @@ export function ProfileHeader({
 
   return (
     <View
+      testID="profile-header"
       pointerEvents={isOpaque ? 'auto' : 'box-none'}
       className="absolute inset-x-0 top-0 flex-row items-center justify-between gap-2 px-gutter pb-2"
       style={{paddingTop: top + 10}}>
@@ -45,7 +46,8 @@ export function ProfileHeader({
         pointerEvents="none"
         style={[
           StyleSheet.absoluteFill,
-          {backgroundColor: background},
+          {backgroundColor: background, borderColor: border},
+          styles.surface,
           fadeStyle,
         ]}
       />
@@ -56,7 +58,11 @@ export function ProfileHeader({
         onPress={navigation.goBack}
       />
       {isOpaque && (
-        <Text variant="heading" numberOfLines={1} className="shrink">
+        <Text
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          className="shrink">
           {title}
         </Text>
       )}
@@ -73,3 +79,5 @@ export function ProfileHeader({
     </View>
   );
 }
+
+const styles = StyleSheet.create({surface: {borderBottomWidth: 1}});

@@ -32,6 +32,7 @@ export function ProfileSummary({
         <View className="flex-1 gap-0.5">
           <Text
             role="heading"
+            isUserText
             variant={
               countGraphemes(user.nickname) > MAX_DISPLAY_LENGTH
                 ? 'title'
@@ -67,7 +68,7 @@ export function ProfileSummary({
         )}
         <Tag tone="secondary" label={fanLevel} />
       </View>
-      {user.bio !== '' && <Text>{user.bio}</Text>}
+      {user.bio !== '' && <Text isUserText>{user.bio}</Text>}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -16,8 +16,8 @@ import {ProfileHeader} from './ProfileHeader';
 import {ProfileSummary} from './ProfileSummary';
 import {usePhotoHeight} from './usePhotoHeight';
 
-/** The header's height plus the part of the photo that the profile covers. */
-const HEADER_OVERLAP = 90;
+/** The header's height plus the part of the photo from its page indicator down. */
+const HEADER_OVERLAP = 120;
 
 interface UserProfileProps {
   user: UserDetail;
@@ -31,7 +31,14 @@ export function UserProfile({user, onRefresh}: UserProfileProps): ReactElement {
   const photoHeight = usePhotoHeight();
   const refreshControl = usePullToRefresh(onRefresh);
   const [isPhotoHidden, setIsPhotoHidden] = useState(false);
+  const scrollOffsetRef = useRef(0);
   const isOwnProfile = useMe().data?.user_id === user.user_id;
+
+  function updateHeader(): void {
+    setIsPhotoHidden(
+      scrollOffsetRef.current > photoHeight - top - HEADER_OVERLAP,
+    );
+  }
 
   function openSafetyMenu(): void {
     navigation.navigate('SafetyMenu', {
@@ -58,12 +65,11 @@ export function UserProfile({user, onRefresh}: UserProfileProps): ReactElement {
       <ScrollView
         refreshControl={refreshControl}
         scrollEventThrottle={32}
-        onScroll={event =>
-          setIsPhotoHidden(
-            event.nativeEvent.contentOffset.y >
-              photoHeight - top - HEADER_OVERLAP,
-          )
-        }>
+        onLayout={updateHeader}
+        onScroll={event => {
+          scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
+          updateHeader();
+        }}>
         <PhotoPager user={user} height={photoHeight} />
         <View className="-mt-7 gap-5 rounded-t-sheet bg-background px-gutter pb-4 pt-5">
           <ProfileSummary user={user} isOwnProfile={isOwnProfile} />

@@ -1,12 +1,13 @@
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useWindowClass} from '../../../components/useWindowClass';
 
-/** Returns the height of the profile photo: about square, but lower in a short window so that the bio stays in view. */
+/** Leaves room for the name and the tags above the footer. */
+const MAX_WINDOW_HEIGHT_RATIO = 0.57;
+
+/** Returns the height of the profile photo: square on a phone, so that a face is not cropped. */
 export function usePhotoHeight(): number {
   const {width, height} = useWindowDimensions();
   const {top} = useSafeAreaInsets();
-  const heightRatio = useWindowClass().isShort ? 0.4 : 0.46;
 
-  return Math.min(width, height * heightRatio) + top / 2;
+  return Math.min(width, height * MAX_WINDOW_HEIGHT_RATIO) + top / 2;
 }

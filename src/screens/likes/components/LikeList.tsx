@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../../components/EmptyState';
 import {PagedList} from '../../../components/PagedList';
@@ -14,6 +14,37 @@ import {
 import {invalidateRoots} from '../../../hooks/queryKeys';
 import {LikeButton} from './LikeButton';
 
+/** Memoized, so that a refetch renders only the cards that it changes. */
+const LikeCard = memo(function LikeCardContent({
+  like,
+  isReceived,
+}: {
+  like: LikedUser;
+  isReceived: boolean;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <UserCard
+      user={like}
+      tagLabel={like.is_friend ? t('likes.friend') : undefined}
+      onPress={() => navigation.navigate('UserDetail', {userId: like.user_id})}
+      action={
+        isReceived && (
+          <LikeButton
+            key={like.user_id}
+            user={like}
+            hasLiked={like.is_friend}
+            label={t('likes.likeBack')}
+            size="small"
+          />
+        )
+      }
+    />
+  );
+});
+
 export function LikeList({
   direction,
 }: {
@@ -24,36 +55,13 @@ export function LikeList({
   const query = useLikeList(direction);
   const isReceived = direction === 'received';
 
-  function renderCard(like: LikedUser): ReactElement {
-    return (
-      <UserCard
-        user={like}
-        tagLabel={like.is_friend ? t('likes.friend') : undefined}
-        onPress={() =>
-          navigation.navigate('UserDetail', {userId: like.user_id})
-        }
-        action={
-          isReceived && (
-            <LikeButton
-              key={like.user_id}
-              user={like}
-              hasLiked={like.is_friend}
-              label={t('likes.likeBack')}
-              size="small"
-            />
-          )
-        }
-      />
-    );
-  }
-
   return (
     <PagedList
       layout="grid"
       query={query}
       items={query.data}
       getKey={like => like.user_id}
-      renderItem={renderCard}
+      renderItem={like => <LikeCard like={like} isReceived={isReceived} />}
       onRefresh={() => invalidateRoots('likes', 'me')}
       skeleton={<UserGridSkeleton />}
       header={
