@@ -78,6 +78,17 @@ select {
   font-weight: 400;
 }
 
+/* The browser's own arrow ignores padding, so two gradients draw one. */
+select {
+  appearance: none;
+  padding-right: 36px;
+  background: linear-gradient(45deg, transparent 50%, currentcolor 50%) right
+      21px center / 5px 5px no-repeat,
+    linear-gradient(135deg, currentcolor 50%, transparent 50%) right 16px center /
+      5px 5px no-repeat,
+    var(--surface);
+}
+
 input::file-selector-button {
   margin-right: 12px;
   padding: 4px 16px;

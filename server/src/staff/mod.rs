@@ -2,6 +2,7 @@
 
 mod accounts;
 mod audit_log;
+mod import_labels;
 mod labels;
 mod moderation;
 mod page;

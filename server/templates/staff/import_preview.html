@@ -22,7 +22,7 @@
 {% if !report.warnings.is_empty() %}
 <div class="banner warning">
   <p><strong>次の行や列を確認してください。</strong></p>
-  <ul>{% for warning in report.warnings %}<li>{{ warning }}</li>{% endfor %}</ul>
+  <ul>{% for warning in report.warnings %}<li>{{ warning.format_label() }}</li>{% endfor %}</ul>
 </div>
 {% endif %}
 

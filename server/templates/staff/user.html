@@ -17,9 +17,9 @@
       {% if let Some(email) = user.email %}<dt>メールアドレス</dt><dd>{{ email }}</dd>{% endif %}
       <dt>登録</dt><dd>{{ user.created_at.format_label() }}</dd>
       {% if let Some(last_login_at) = user.last_login_at %}<dt>最終ログイン</dt><dd>{{ last_login_at.format_label() }}</dd>{% endif %}
-      {% if let Some(birth_year) = user.birth_year %}<dt>生まれ年</dt><dd>{{ birth_year }}年</dd>{% endif %}
-      {% if let Some(club_id) = user.club_id %}<dt>応援球団</dt><dd>{{ self::get_club_name(**club_id) }}</dd>{% endif %}
-      {% if let Some(bio) = user.bio %}<dt>自己紹介</dt><dd class="user-text">{{ bio }}</dd>{% endif %}
+      {% if let Some(birth_year) = user.birth_year %}<dt>生まれた年</dt><dd>{{ birth_year }}年</dd>{% endif %}
+      {% if let Some(club_id) = user.club_id %}<dt>推し球団</dt><dd>{{ self::get_club_name(**club_id) }}</dd>{% endif %}
+      {% if let Some(bio) = user.bio %}<dt>自己紹介</dt><dd class="user-text">{% if bio.is_empty() %}<span class="muted">未入力</span>{% else %}{{ bio }}{% endif %}</dd>{% endif %}
     </dl>
   </div>
   <div class="case-sidebar actions stack-small">

@@ -14,6 +14,7 @@ use crate::{
     fixtures::{ImportReport, check_supported_date},
     http::Path,
     staff::{
+        import_labels::list_error_lines,
         labels::{Label, format_matchup},
         page::{Layout, Outcome, render_page},
         schedule_uploads::{
@@ -77,7 +78,7 @@ pub async fn upload_schedule(
     let problems = if !form.season_input.is_empty() && form.upload.season.is_none() {
         vec!["シーズンは 2027 のように西暦4桁で入力してください。".to_owned()]
     } else if let Err(error) = form.upload.parse_schedule().await? {
-        error.to_string().lines().map(str::to_owned).collect()
+        list_error_lines(&error)
     } else {
         let upload_id = store_upload(&state, &form.upload).await?;
         return Ok(Redirect::to(&format!("/staff/imports/{upload_id}")).into_response());

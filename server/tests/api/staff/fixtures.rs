@@ -143,8 +143,11 @@ async fn rejected_file_gets_a_message_that_names_the_cause(pool: PgPool) {
     let console = Console::sign_in(&server).await;
 
     for (content, expected_text) in [
-        (SCHEDULE.replace("巨人", "不明球団"), "不明球団"),
-        ("a".repeat(3 << 20), "2097152"),
+        (
+            SCHEDULE.replace("巨人", "不明球団"),
+            "2行目・列4 (ビジター)：「不明球団」は球団名として読めません",
+        ),
+        ("a".repeat(3 << 20), "2 MB 以下にしてください"),
     ] {
         let response = upload_schedule(&console, content).await;
         assert_eq!(response.status(), 422);
@@ -153,4 +156,15 @@ async fn rejected_file_gets_a_message_that_names_the_cause(pool: PgPool) {
             "{expected_text}"
         );
     }
+}
+
+#[sqlx::test(migrations = false)]
+async fn preview_words_its_warnings_in_japanese(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let console = Console::sign_in(&server).await;
+
+    let response = upload_schedule(&console, SCHEDULE.replace("甲子園", "新球場")).await;
+
+    let page = console.get_html(get_header(&response, "location")).await;
+    assert!(page.contains("「新球場」は球場の一覧にないため"), "{page}");
 }
