@@ -66,24 +66,31 @@ export function useSubmission<Content, Item>({
       await removeItem(replacedItemRef.current);
       replacedItemRef.current = null;
     }
-    setKey(null);
 
     if (isRetry && !hasContent(item, content)) {
       setEarlierItem(item);
       return null;
     }
+    setKey(null);
     return item;
+  }
+
+  /** The key lasts until here, so a stored draft raises an unanswered conflict again. */
+  function closeConflict(replacedItem: Item | null): void {
+    // A closing sheet still takes presses, which must not reset the next submission's key.
+    if (earlierItem !== null) {
+      replacedItemRef.current = replacedItem;
+      setKey(null);
+      setEarlierItem(null);
+    }
   }
 
   return {
     submitContent,
     conflict: {
       isOpen: earlierItem !== null,
-      replaceEarlierItem: (): void => {
-        replacedItemRef.current ??= earlierItem;
-        setEarlierItem(null);
-      },
-      keepEarlierItem: (): void => setEarlierItem(null),
+      replaceEarlierItem: (): void => closeConflict(earlierItem),
+      keepEarlierItem: (): void => closeConflict(null),
     },
   };
 }
