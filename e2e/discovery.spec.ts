@@ -66,6 +66,22 @@ test('the header of a profile shows the name once the photo has scrolled away', 
   await expect(header).toHaveText('なつき');
 });
 
+test('a profile photo is square on a small phone', async ({
+  createUser,
+  demoUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser());
+  await page.setViewportSize({width: 320, height: 568});
+
+  await navigateTo(page, 'UserDetail', {userId: demoUser.user_id});
+
+  const photo = page.getByRole('button', {name: /^写真 1/});
+  await expect
+    .poll(() => photo.boundingBox())
+    .toMatchObject({width: 320, height: 320});
+});
+
 test('axe finds no serious violation from Home to the low-balance sheet', async ({
   createUser,
   demoUser,

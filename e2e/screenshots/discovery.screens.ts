@@ -22,7 +22,7 @@ test('Home, profiles, likes and the wallet', async ({demoUser, openApp}) => {
 
   await navigateTo(page, 'UserDetail', {userId: sharedGameUser.user_id});
   await captureScreen(page, 'user-detail');
-  await page.getByText('推し球団').scrollIntoViewIfNeeded();
+  await page.getByText('推し球団').evaluate(label => label.scrollIntoView());
   await captureScreen(page, 'user-detail-scrolled');
   await navigateTo(page, 'PlayerFans', {
     playerName: (await demoUser.api.get('/me')).profile.favourite_player,

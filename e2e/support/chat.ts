@@ -6,7 +6,7 @@ import {pressButton} from './interactions';
 
 type CreateUser = (fields?: Record<string, unknown>) => Promise<TestUser>;
 
-export const OFFLINE_NOTICE = 'オフラインです。つながり次第、送信します';
+export const OFFLINE_NOTICE = 'オフラインです。接続後に送信します';
 export const MEETING_NOTE = '12時半に駅の東改札。黄色いタオルが目印です';
 /** Longer than the socket's largest backoff. */
 export const RECONNECT_TIMEOUT = {timeout: 45_000};

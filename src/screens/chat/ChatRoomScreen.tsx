@@ -1,7 +1,8 @@
 import {useEffect, type ReactElement} from 'react';
-import {LoadFallback} from '../../components/LoadFallback';
+import {ErrorState} from '../../components/ErrorState';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
+import {useIsOnline} from '../../components/useIsOnline';
 import {
   discardUnavailableConversation,
   isUnavailableError,
@@ -9,12 +10,13 @@ import {
 import {useConversation} from '../../hooks/chat/useConversations';
 import type {ScreenProps} from '../../utils/navigation';
 import {ChatRoom} from './components/ChatRoom';
-import {MessagesSkeleton} from './components/MessagesSkeleton';
+import {RoomSkeleton} from './components/RoomSkeleton';
 import {UnavailableRoom} from './components/UnavailableRoom';
 
 export function ChatRoomScreen({route}: ScreenProps<'ChatRoom'>): ReactElement {
   const {conversationId} = route.params;
   const query = useConversation(conversationId);
+  const isOnline = useIsOnline();
 
   // On leaving, so that refused messages have been seen before they are removed.
   useEffect(
@@ -25,12 +27,18 @@ export function ChatRoomScreen({route}: ScreenProps<'ChatRoom'>): ReactElement {
   if (isUnavailableError(query.error)) {
     return <UnavailableRoom conversationId={conversationId} />;
   }
-  if (query.data === undefined) {
+  if (query.data !== undefined) {
+    return <ChatRoom key={conversationId} conversation={query.data} />;
+  }
+  if (query.isError || !isOnline) {
     return (
       <Screen header={<StackHeader />}>
-        <LoadFallback query={query} skeleton={<MessagesSkeleton />} />
+        <ErrorState
+          onRetry={() => query.refetch()}
+          isRetrying={query.isFetching}
+        />
       </Screen>
     );
   }
-  return <ChatRoom key={conversationId} conversation={query.data} />;
+  return <RoomSkeleton />;
 }

@@ -28,7 +28,11 @@ export function ProfileActions({user}: {user: UserDetail}): ReactElement {
     <>
       <OfflineBanner message={t('likes.offline')} />
       {hintKey && (
-        <Text variant="caption" color="text-muted" className="text-center">
+        <Text
+          variant="caption"
+          color="text-muted"
+          maxFontSizeMultiplier={1.5}
+          className="text-center">
           {t(`discovery.detail.hints.${hintKey}`)}
         </Text>
       )}
