@@ -46,3 +46,18 @@ it('keeps a number with its unit, and emoji and Latin words intact', () => {
     'DeNA\u2060戦👨‍👩‍👧30\u2060個',
   );
 });
+
+it('limits the font scale of a display heading more than that of body text', () => {
+  render(
+    <>
+      <Text variant="display">Change password</Text>
+      <Text>Save</Text>
+    </>,
+  );
+
+  expect(screen.getByText('Change password')).toHaveProp(
+    'maxFontSizeMultiplier',
+    1.4,
+  );
+  expect(screen.getByText('Save')).toHaveProp('maxFontSizeMultiplier', 2);
+});

@@ -7,6 +7,7 @@ import {ClubBadge} from './ClubBadge';
 import {useClubs} from './ClubsContext';
 import {ClubTint} from './ClubTint';
 import {Text} from './Text';
+import {useWindowClass} from './useWindowClass';
 
 interface ClubGridProps {
   selectedIds: number[];
@@ -22,6 +23,9 @@ export function ClubGrid({
 }: ClubGridProps): ReactElement {
   const {t} = useTranslation();
   const clubs = useClubs();
+  const basisClassName = useWindowClass().hasLargeText
+    ? 'basis-[45%]'
+    : 'basis-[28%]';
 
   return (
     <View className="gap-4">
@@ -43,7 +47,7 @@ export function ClubGrid({
                     aria-checked={isSelected}
                     aria-label={club.shortName}
                     onPress={() => onPressClub(club.id)}
-                    className={`grow basis-[28%] items-center gap-1.5 overflow-hidden rounded-card bg-surface active:opacity-70 ${
+                    className={`grow ${basisClassName} items-center gap-1.5 overflow-hidden rounded-card bg-surface active:opacity-70 ${
                       isSelected
                         ? 'border-2 border-inverse py-[15px]'
                         : 'border border-border py-4'

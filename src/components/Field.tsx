@@ -42,7 +42,7 @@ export function Field({
 }: FieldLayoutProps): ReactElement {
   return (
     <View className="gap-2">
-      <View className="flex-row items-end justify-between gap-3 px-1">
+      <View className="flex-row flex-wrap items-end justify-between gap-x-3 px-1">
         <Text variant="label" color="text-muted" className="shrink">
           {label}
         </Text>

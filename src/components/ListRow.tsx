@@ -10,8 +10,9 @@ import {useWindowClass} from './useWindowClass';
 export interface ListRowProps {
   title: string;
   description?: string;
-  /** The current setting, shown before the chevron, or below `title` in a narrow window. */
+  /** The current setting, shown before the chevron, or below `title` in a narrow window or with large text. */
   value?: string;
+  /** Omitted with large text, which needs the width. */
   icon?: IconName;
   /** Colours `icon`; `danger` also colours `title`. */
   tone?: Tone;
@@ -35,32 +36,35 @@ export function ListRow({
   onPress,
   isDisabled = false,
 }: ListRowProps): ReactElement {
-  const {isNarrow} = useWindowClass();
+  const {isNarrow, hasLargeText} = useWindowClass();
+  const isStacked = isNarrow || hasLargeText;
   const valueText = value !== undefined && (
     <Text
       variant="label"
       weight="regular"
       color="text-muted"
-      className={isNarrow ? '' : 'max-w-[45%] text-right'}>
+      className={isStacked ? '' : 'max-w-[45%] text-right'}>
       {value}
     </Text>
   );
   const content = (
     <>
       {leading}
-      {icon && <IconCircle icon={icon} tone={tone} size={40} />}
+      {icon && !hasLargeText && (
+        <IconCircle icon={icon} tone={tone} size={40} />
+      )}
       <View className="flex-1 gap-0.5">
         <Text weight="semibold" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}
         </Text>
-        {isNarrow && valueText}
+        {isStacked && valueText}
         {description !== undefined && (
           <Text variant="caption" color="text-muted">
             {description}
           </Text>
         )}
       </View>
-      {!isNarrow && valueText}
+      {!isStacked && valueText}
       {trailing === undefined && onPress ? (
         <Icon name="forward" size={16} color="text-muted" />
       ) : (

@@ -6,6 +6,7 @@ import {Text} from './Text';
 import {useThemeColors} from './theme/ThemeProvider';
 import {TONES, type Tone} from './theme/tones';
 import {useIosAnnouncement} from './useIosAnnouncement';
+import {useWindowClass} from './useWindowClass';
 
 interface NoticeProps {
   message: string;
@@ -24,6 +25,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const colors = useThemeColors();
+  const {hasLargeText} = useWindowClass();
   const {background, foreground} = TONES[tone];
   useIosAnnouncement(tone === 'danger' ? message : null);
 
@@ -33,7 +35,9 @@ export function Notice({
       aria-live="polite"
       className="flex-row items-center gap-3 rounded-field px-4 py-3.5"
       style={{backgroundColor: colors[background]}}>
-      <Icon name={icon} size={title ? 26 : 20} color={foreground} />
+      {!hasLargeText && (
+        <Icon name={icon} size={title ? 26 : 20} color={foreground} />
+      )}
       <View className="flex-1 gap-0.5">
         {title !== undefined && (
           <Text weight="bold" color={foreground}>

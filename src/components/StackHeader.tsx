@@ -41,7 +41,7 @@ export function StackHeader({
           role="heading"
           variant="heading"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.3}
           className="shrink text-center">
           {title}
         </Text>

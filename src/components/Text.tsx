@@ -12,6 +12,7 @@ import {useThemeColors} from './theme/ThemeProvider';
 import {
   FONT_FAMILY,
   FONT_WEIGHTS,
+  MAX_FONT_SCALES,
   TEXT_VARIANTS,
   type TextVariant,
 } from './theme/typography';
@@ -65,7 +66,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       lineBreakStrategyIOS="standard"
       // Screen readers get the text without its word joiners.
       accessibilityLabel={

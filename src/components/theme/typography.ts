@@ -20,6 +20,17 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** Large variants scale less, so that a word of a heading still fits on one line. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  hero: 1.2,
+  display: 1.4,
+  title: 1.7,
+  heading: 2,
+  body: 2,
+  label: 2,
+  caption: 2,
+};
+
 /** The font scale limit of text in a container that cannot grow, such as the tab bar. */
 export const COMPACT_FONT_SCALE = 1.2;
 

@@ -50,9 +50,9 @@ export function WelcomeScreen({
         <View
           className="-mt-7 gap-3 rounded-t-sheet bg-background px-gutter pt-5"
           style={{paddingBottom: insets.bottom + 8}}>
-          <View className="flex-row items-center gap-2.5">
+          <View className="flex-row flex-wrap items-center gap-x-2.5">
             <Logo size={36} />
-            <Text variant="title" className="flex-1">
+            <Text variant="title" allowFontScaling={false} className="grow">
               {t('common.appName')}
             </Text>
             <LanguageButton />

@@ -12,6 +12,7 @@ import {Screen} from '../../../components/Screen';
 import {StackHeader} from '../../../components/StackHeader';
 import {Text} from '../../../components/Text';
 import {ThemeProvider} from '../../../components/theme/ThemeProvider';
+import {COMPACT_FONT_SCALE} from '../../../components/theme/typography';
 import type {CropRequest} from '../../../hooks/photos/usePhotoUploads';
 import {CropFrame} from './CropFrame';
 
@@ -68,6 +69,7 @@ export function PhotoCropper({request}: {request: CropRequest}): ReactElement {
           variant="label"
           weight="regular"
           color="text-muted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="flex-1 text-center">
           {t('profile.crop.hint')}
         </Text>

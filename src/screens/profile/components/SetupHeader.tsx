@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {StackHeader} from '../../../components/StackHeader';
 import {Text} from '../../../components/Text';
+import {COMPACT_FONT_SCALE} from '../../../components/theme/typography';
 
 interface SetupHeaderProps {
   stepIndex: number;
@@ -22,7 +23,10 @@ export function SetupHeader({
         title={t('profile.setup.title')}
         onBack={onBack}
         right={
-          <Text variant="label" color="text-muted">{`${
+          <Text
+            variant="label"
+            color="text-muted"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}>{`${
             stepIndex + 1
           } / ${stepCount}`}</Text>
         }
