@@ -74,6 +74,15 @@ test('expired session', async ({openApp, createUser}) => {
   await captureScreen(page, 'welcome-expired');
 });
 
+test('session that cannot be loaded', async ({openApp, server, createUser}) => {
+  const user = await createUser();
+  const page = await openApp(null);
+  await page.route(`${server.url}/me`, route => route.abort());
+  await signInWithPassword(page, user.email, user.password);
+  await page.getByRole('button', {name: 'もう一度試す'}).waitFor();
+  await captureScreen(page, 'session-error');
+});
+
 test('account of a new user', async ({openApp, createUser}) => {
   const page = await openApp(await createUser({nickname: 'みお'}));
   await navigateTo(page, 'Account');
