@@ -28,15 +28,14 @@ pub(super) async fn load_block_page(
     pager: &Pager,
 ) -> ApiResult<Page<BlockedUser>> {
     let before = pager.decode_cursor()?.unwrap_or(Keyset::MAX);
+    // NOT IN keeps the index order. NOT EXISTS can become a hash join, followed by a sort of every block.
     let users = sqlx::query_as!(
         BlockedUser,
         "SELECT user_id, nickname, club_id, build_thumbnail_url(photo_ids[1]) AS thumbnail_url,
                 blocks.created_at AS blocked_at
          FROM blocks JOIN profiles ON user_id = blocked_id
          WHERE blocker_id = $1 AND (blocks.created_at, blocked_id) < ($2, $3) AND is_active
-             AND NOT EXISTS (
-                 SELECT FROM blocks inverse WHERE inverse.blocker_id = user_id AND inverse.blocked_id = $1
-             )
+             AND user_id NOT IN (SELECT blocker_id FROM blocks WHERE blocked_id = $1)
          ORDER BY blocks.created_at DESC, blocked_id DESC
          LIMIT get_page_query_limit()",
         viewer_id,

@@ -134,6 +134,7 @@ pub async fn load_recruitments(
     recruitment_ids: &[Uuid],
     now: DateTime<Utc>,
 ) -> ApiResult<Vec<Recruitment>> {
+    // The subquery hides the number of ids, for which PostgreSQL would plan each call anew.
     let rows = sqlx::query!(
         r#"SELECT recruitment.id AS "id!",
                   build_game(recruitment.date, recruitment.venue, fixtures) AS "game!: Game",
@@ -157,7 +158,7 @@ pub async fn load_recruitments(
            JOIN profiles ON profiles.user_id = owner_id
            LEFT JOIN fixtures ON fixtures.id = fixture_id
            LEFT JOIN applications own ON own.recruitment_id = recruitment.id AND own.applicant_id = $1
-           WHERE recruitment.id = ANY ($2)
+           WHERE recruitment.id = ANY ((SELECT $2::uuid[])::uuid[])
            ORDER BY array_position($2, recruitment.id)"#,
         viewer_id,
         recruitment_ids,
