@@ -52,8 +52,6 @@ export function LegalScreen({route}: ScreenProps<'Legal'>): ReactElement {
   const {document} = route.params;
   const query = useLegalDocument(document);
   const title = query.data?.title ?? t(`auth.legal.${document}`);
-  // Selectable text is not wrapped by phrase, so only text worth copying is selectable.
-  const isContract = document === 'terms' || document === 'privacy';
   const illustration = ILLUSTRATIONS[document];
   const contactEmail =
     document === 'contact' && query.data && findEmail(query.data);
@@ -78,10 +76,7 @@ export function LegalScreen({route}: ScreenProps<'Legal'>): ReactElement {
                 {section.heading}
               </Text>
               {section.paragraphs.map(paragraph => (
-                <Text
-                  key={paragraph}
-                  selectable={isContract || EMAIL_PATTERN.test(paragraph)}
-                  color="text-muted">
+                <Text key={paragraph} selectable color="text-muted">
                   {paragraph}
                 </Text>
               ))}
