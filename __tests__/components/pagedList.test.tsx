@@ -28,7 +28,7 @@ function List({onRefresh}: {onRefresh?: () => Promise<unknown>}) {
       items={query.data}
       getKey={String}
       renderItem={() => <View />}
-      skeleton={<View />}
+      skeleton={<View testID="skeleton" />}
       empty={<View />}
       onRefresh={onRefresh}
     />
@@ -57,3 +57,15 @@ it.each([
     expect(fetchPage).toHaveBeenCalledTimes(3);
   },
 );
+
+it('keeps the error state while a failed first load is refetched', async () => {
+  fetchPage.mockRejectedValueOnce(new Error('first load failed'));
+  fetchPage.mockReturnValueOnce(new Promise(() => {}));
+  renderScreen(() => <List />);
+  await screen.findByRole('button', {busy: false});
+
+  act(() => void queryClient.invalidateQueries({queryKey: QUERY_KEY}));
+
+  expect(await screen.findByRole('button', {busy: true})).toBeTruthy();
+  expect(screen.queryByTestId('skeleton')).toBeNull();
+});

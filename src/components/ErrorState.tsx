@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from './EmptyState';
 import {useIsOnline} from './useIsOnline';
+import {useWindowClass} from './useWindowClass';
 
 interface ErrorStateProps {
   onRetry: () => void;
@@ -20,6 +21,10 @@ export function ErrorState({
 }: ErrorStateProps): ReactElement {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  // In a short window, the offline banner leaves no room for both the message and the button.
+  const offlineMessage = useWindowClass().isShort
+    ? undefined
+    : t('components.offlineMessage');
 
   return (
     <EmptyState
@@ -28,9 +33,7 @@ export function ErrorState({
         isOnline ? t('components.errorTitle') : t('components.offlineTitle')
       }
       message={
-        isOnline
-          ? message ?? t('components.errorMessage')
-          : t('components.offlineMessage')
+        isOnline ? message ?? t('components.errorMessage') : offlineMessage
       }
       action={{
         label: t('common.retry'),

@@ -7,6 +7,7 @@ import {useIsOnline} from './useIsOnline';
 export interface LoadState {
   isError: boolean;
   isFetching: boolean;
+  isFetchedAfterMount?: boolean;
   refetch: () => Promise<unknown>;
 }
 
@@ -14,6 +15,11 @@ interface LoadFallbackProps {
   query: LoadState;
   skeleton: ReactElement;
   isCompact?: boolean;
+}
+
+/** For a query without data. A refetch resets `isError`, so it would swap the error for the skeleton. */
+export function hasLoadFailed(query: LoadState): boolean {
+  return query.isError || query.isFetchedAfterMount === true;
 }
 
 /** Stands in for content that has no data yet: the skeleton, or the error or offline state. */
@@ -24,7 +30,7 @@ export function LoadFallback({
 }: LoadFallbackProps): ReactElement {
   const isOnline = useIsOnline();
 
-  if (isOnline && !query.isError) {
+  if (isOnline && !hasLoadFailed(query)) {
     return skeleton;
   }
 

@@ -3,7 +3,7 @@ import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {FixtureCard} from '../../components/FixtureCard';
-import {LoadFallback} from '../../components/LoadFallback';
+import {hasLoadFailed, LoadFallback} from '../../components/LoadFallback';
 import {TicketsSkeleton} from '../../components/TicketsSkeleton';
 import {useBottomInset} from '../../components/useBottomInset';
 import {usePullToRefresh} from '../../components/usePullToRefresh';
@@ -50,6 +50,7 @@ export function SchedulePane(): ReactElement {
     plan => plan.game.date === selectedDate,
   );
   const otherPlans = upcomingPlans?.filter(plan => plan !== selectedPlan) ?? [];
+  const isFirstAttempt = monthQuery.isLoading && !hasLoadFailed(monthQuery);
   const loadFallback = monthQuery.data === undefined && (
     <LoadFallback query={monthQuery} skeleton={<TicketsSkeleton />} isCompact />
   );
@@ -81,14 +82,14 @@ export function SchedulePane(): ReactElement {
         className="gap-3 px-gutter pt-4"
         style={{paddingBottom: bottomInset}}>
         {/* A failure goes above the calendar, which would otherwise read as a month without plans. */}
-        {!monthQuery.isLoading && loadFallback}
+        {!isFirstAttempt && loadFallback}
         <MonthCalendar
           selectedDate={selectedDate}
           plans={monthQuery.data ?? []}
           onSelect={selectCalendarDate}
           onAddPlan={addPlan}
         />
-        {monthQuery.isLoading && loadFallback}
+        {isFirstAttempt && loadFallback}
         {selectedPlan && (
           <PlanDetails key={selectedPlan.id} plan={selectedPlan} />
         )}
