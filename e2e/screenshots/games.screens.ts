@@ -20,10 +20,12 @@ test('schedule, game and plan form', async ({demoUser, openApp}) => {
   await pressButton(page, 'キャンセル');
   await navigateTo(page, 'Game', {fixtureId: plan.game.fixture_id});
   await captureScreen(page, 'game');
+  await captureScreen(page, 'game-recruitments', {isScrolledToEnd: true});
   await navigateTo(page, 'Attendees', {planId: plan.id});
   await captureScreen(page, 'attendees');
   await navigateTo(page, 'PlanForm', {planId: plan.id});
   await captureScreen(page, 'plan-form');
+  await captureScreen(page, 'plan-form-visibility', {isScrolledToEnd: true});
   await pressButton(page, 'ほかの試合を選ぶ');
   await captureScreen(page, 'plan-form-games');
 });

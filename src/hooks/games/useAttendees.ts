@@ -7,6 +7,13 @@ import {useCursorQuery, type CursorQuery} from '../useCursorQuery';
 /** The game of one of the user's plans, or a fixture. */
 export type AttendeeSource = {planId: string} | {fixtureId: string};
 
+/** The server stops counting at this value. */
+const MAX_ATTENDEE_COUNT = 1000;
+
+export function formatAttendeeCount(count: number): string {
+  return count < MAX_ATTENDEE_COUNT ? `${count}` : `${MAX_ATTENDEE_COUNT}+`;
+}
+
 function fetchAttendeePage(
   source: AttendeeSource,
   cursor: string | undefined,

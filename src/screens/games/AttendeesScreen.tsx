@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {RowsSkeleton} from '../../components/RowsSkeleton';
@@ -8,7 +9,9 @@ import {StackHeader} from '../../components/StackHeader';
 import {Tag} from '../../components/Tag';
 import {UserRow} from '../../components/UserRow';
 import {useAttendees} from '../../hooks/games/useAttendees';
+import {invalidateRoots} from '../../hooks/queryKeys';
 import type {ScreenProps} from '../../utils/navigation';
+import {AttendeesTicket} from './components/AttendeesTicket';
 
 export function AttendeesScreen({
   route,
@@ -35,6 +38,12 @@ export function AttendeesScreen({
             ) : null}
           </UserRow>
         )}
+        header={
+          <View className="py-1">
+            <AttendeesTicket source={route.params} />
+          </View>
+        }
+        onRefresh={() => invalidateRoots('plans')}
         skeleton={<RowsSkeleton />}
         empty={
           <EmptyState

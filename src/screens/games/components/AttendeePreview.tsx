@@ -10,14 +10,13 @@ import {LoadFallback} from '../../../components/LoadFallback';
 import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
 import {
+  formatAttendeeCount,
   useAttendeePreview,
   type AttendeeSource,
 } from '../../../hooks/games/useAttendees';
 import type {Schemas} from '../../../services/api/types';
 
 const MAX_AVATAR_COUNT = 10;
-/** The server stops counting at this value. */
-const MAX_ATTENDEE_COUNT = 1000;
 
 function AvatarRowSkeleton(): ReactElement {
   return (
@@ -89,9 +88,7 @@ export function AttendeePreview({
           {t('games.attendees.title')}
           {count > 0 && (
             <Text weight="semibold" color="text-muted">
-              {count < MAX_ATTENDEE_COUNT
-                ? ` ${count}`
-                : ` ${MAX_ATTENDEE_COUNT}+`}
+              {` ${formatAttendeeCount(count)}`}
             </Text>
           )}
         </Text>
