@@ -12,7 +12,6 @@ interface ChipProps {
   role?: 'button' | 'checkbox' | 'radio';
   icon?: IconName;
   leading?: ReactNode;
-  trailing?: ReactNode;
   trailingIcon?: IconName;
   /** Shows only `icon`; `label` remains the accessibility label. */
   isLabelHidden?: boolean;
@@ -26,7 +25,6 @@ export function Chip({
   role = isSelected === undefined ? 'button' : 'checkbox',
   icon,
   leading,
-  trailing,
   trailingIcon,
   isLabelHidden = false,
   isDisabled = false,
@@ -56,7 +54,6 @@ export function Chip({
             {label}
           </Text>
         )}
-        {trailing}
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
       </View>
     </Pressable>

@@ -8,11 +8,11 @@ import {PagedList} from '../../components/PagedList';
 import {TicketsSkeleton} from '../../components/TicketsSkeleton';
 import {useWindowClass} from '../../components/useWindowClass';
 import {invalidateRoots} from '../../hooks/queryKeys';
+import {useOpenRecruitments} from '../../hooks/recruitments/useRecruitments';
 import {
-  useOpenApplicationCount,
-  useOpenRecruitments,
-} from '../../hooks/recruitments/useRecruitments';
-import {OwnRecruitmentsLink} from './components/OwnRecruitmentsLink';
+  OwnRecruitmentsChip,
+  OwnRecruitmentsRow,
+} from './components/OwnRecruitmentsLink';
 import {RecruitmentCard} from './components/RecruitmentCard';
 import {
   EMPTY_FILTER,
@@ -25,7 +25,6 @@ export function RecruitmentsPane(): ReactElement {
   const navigation = useNavigation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const query = useOpenRecruitments(filter);
-  const applicationCount = useOpenApplicationCount();
   const isFiltered = !isFilterEmpty(filter);
   // In a short window, a row of its own would put the empty state's action behind the tab bar.
   const {isShort} = useWindowClass();
@@ -48,20 +47,10 @@ export function RecruitmentsPane(): ReactElement {
         header={
           <>
             <ChipRow>
-              {isShort && (
-                <OwnRecruitmentsLink
-                  variant="chip"
-                  applicationCount={applicationCount}
-                />
-              )}
+              {isShort && <OwnRecruitmentsChip />}
               <RecruitmentFilters filter={filter} onChange={setFilter} />
             </ChipRow>
-            {!isShort && (
-              <OwnRecruitmentsLink
-                variant="row"
-                applicationCount={applicationCount}
-              />
-            )}
+            {!isShort && <OwnRecruitmentsRow />}
           </>
         }
         skeleton={<TicketsSkeleton />}
