@@ -16,9 +16,14 @@ const apiUrl =
   localStorage.getItem(PREVIEW_STORAGE_KEYS.apiUrl) ??
   getDevApiUrl(location.href);
 
+const services =
+  localStorage.getItem(PREVIEW_STORAGE_KEYS.billing) === 'none'
+    ? {...browserServices, billing: null}
+    : browserServices;
+
 function PreviewApp(): ReactElement {
   return (
-    <App apiUrl={apiUrl} services={browserServices}>
+    <App apiUrl={apiUrl} services={services}>
       <BillingPanel />
     </App>
   );

@@ -118,6 +118,27 @@ it('says so when a restore finds nothing', async () => {
   expect(await screen.findByText('We found no active purchase.')).toBeTruthy();
 });
 
+it('offers the payment settings as the main action during the grace period', async () => {
+  const billing = createBilling();
+  renderScreen(MembershipScreen, {
+    me: createMe({membership: {...ACTIVE_MEMBERSHIP, state: 'grace'}}),
+    services: {billing},
+  });
+
+  await pressButton('Check payment method');
+
+  expect(billing.openSubscriptionSettings).toHaveBeenCalled();
+});
+
+it('says that a purchase waits for approval', async () => {
+  const billing = createBilling({purchase: async () => ({outcome: 'pending'})});
+  renderScreen(MembershipScreen, {services: {billing}});
+
+  await pressButton(BUY_LABEL);
+
+  expect(await screen.findByText(/waiting for approval/)).toBeTruthy();
+});
+
 it('shows a member the renewal date in JST and a link to the store', async () => {
   const billing = createBilling();
   renderScreen(MembershipScreen, {

@@ -5,4 +5,6 @@ export const PREVIEW_STORAGE_KEYS = {
   pendingRevocations: 'preview-pending-revocations',
   /** The value `denied` makes the photo library refuse access. */
   photoPermission: 'preview-photo-permission',
+  /** The value `none` starts the app without a store. */
+  billing: 'preview-billing',
 } as const;

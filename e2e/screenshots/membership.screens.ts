@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {PREVIEW_STORAGE_KEYS} from '../../dev/browser/storageKeys';
 import {
   captureScreen,
   expect,
@@ -9,6 +10,8 @@ import {
   test,
 } from '../support';
 import {purchasePlan} from '../support/membership';
+
+const BUY_LABEL = '3か月 ¥2,400ではじめる';
 
 /** The dev store's button becomes transparent, but still takes presses. */
 async function openMembership(page: Page): Promise<void> {
@@ -23,9 +26,9 @@ test('membership', async ({createUser, openApp}) => {
   await captureScreen(page, 'membership-none');
   await pressButton(page, 'Dev store');
   await page.getByRole('radio', {name: 'Fails'}).click();
-  await pressButton(page, '3か月 ¥2,400ではじめる');
+  await pressButton(page, BUY_LABEL);
   await captureScreen(page, 'membership-failed');
-  await pressButton(page, '3か月 ¥2,400ではじめる');
+  await pressButton(page, BUY_LABEL);
   await expect(getVisibleText(page, 'メンバーになりました')).toBeVisible();
   await captureScreen(page, 'membership-welcome');
   await pressButton(page, 'はじめる');
@@ -36,6 +39,32 @@ test('membership', async ({createUser, openApp}) => {
     await openMembership(page);
     await captureScreen(page, `membership-${event}`);
   }
+});
+
+test('unsettled purchases', async ({createUser, openApp}) => {
+  const page = await openApp(await createUser());
+  await openMembership(page);
+  await pressButton(page, 'Dev store');
+  await page.getByRole('radio', {name: 'Awaits approval'}).click();
+  await pressButton(page, BUY_LABEL);
+  await captureScreen(page, 'membership-pending');
+  await page.route('**/membership/purchases', route => route.abort());
+  await pressButton(page, BUY_LABEL);
+  await expect(getVisibleText(page, 'お支払いは完了しています')).toBeVisible();
+  await captureScreen(page, 'membership-unfinished');
+});
+
+test('without a store', async ({createUser, openApp}) => {
+  const user = await createUser();
+  const page = await openApp(user, {
+    storage: {[PREVIEW_STORAGE_KEYS.billing]: 'none'},
+  });
+  await openMembership(page);
+  await captureScreen(page, 'membership-unavailable');
+  await purchasePlan(user);
+  await restartApp(page);
+  await openMembership(page);
+  await captureScreen(page, 'membership-unavailable-member');
 });
 
 test('detailed search', async ({createUser, openApp}) => {

@@ -22,8 +22,8 @@ export function BenefitsCard({isMember}: {isMember: boolean}): ReactElement {
   return (
     <Card
       glow={isMember ? undefined : 'premium'}
-      className={isCompact ? 'gap-2 p-4' : 'gap-3 p-5'}>
-      {!isMember && <MemberLabel />}
+      className={isCompact ? 'gap-1.5 px-4 py-3.5' : 'gap-3 p-5'}>
+      {!isMember && !isCompact && <MemberLabel />}
       <Text
         role="heading"
         variant={isMember || isCompact ? 'heading' : 'title'}>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {ScrollScreen} from '../../../components/ScrollScreen';
 import {StackHeader} from '../../../components/StackHeader';
+import {useWindowClass} from '../../../components/useWindowClass';
 import {invalidateRoots} from '../../../hooks/queryKeys';
 import type {Schemas} from '../../../services/api/types';
 import {BenefitsCard} from './BenefitsCard';
@@ -22,8 +23,10 @@ export function MembershipFrame({
 }: MembershipFrameProps): ReactElement {
   const {t} = useTranslation();
   const statusCard = <StatusCard membership={membership} />;
-  // The free plan's status would push the offer out of view.
-  const isStatusLast = membership.state === 'none';
+  const {isShort} = useWindowClass();
+  // A non-member's status must not push the plans out of view.
+  const isStatusLast =
+    membership.state === 'none' || (membership.state === 'expired' && isShort);
 
   return (
     <ScrollScreen

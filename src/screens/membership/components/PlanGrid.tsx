@@ -7,6 +7,7 @@ import {Skeleton, SkeletonGroup} from '../../../components/Skeleton';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import {COMPACT_FONT_SCALE} from '../../../components/theme/typography';
+import {useWindowClass} from '../../../components/useWindowClass';
 import type {
   MembershipPlan,
   StorePlan,
@@ -35,6 +36,7 @@ export function PlanGrid({
   isDisabled,
 }: PlanGridProps): ReactElement {
   const {t} = useTranslation();
+  const {isShort} = useWindowClass();
 
   return (
     <View
@@ -53,11 +55,12 @@ export function PlanGrid({
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onSelect(plan)}
-            className={`${CELL_CLASS_NAME} gap-0.5 bg-surface active:opacity-70 ${
-              isSelected
-                ? 'border-2 border-inverse p-[13px]'
-                : 'border border-border p-3.5'
+            className={`${CELL_CLASS_NAME} border border-border bg-surface px-3.5 active:opacity-70 ${
+              isShort ? 'py-2.5' : 'gap-0.5 py-3.5'
             }`}>
+            {isSelected && (
+              <View className="absolute -inset-px rounded-card border-2 border-inverse" />
+            )}
             <Text variant="label">
               {t('membership.duration', {count: PLAN_MONTH_COUNTS[plan]})}
             </Text>

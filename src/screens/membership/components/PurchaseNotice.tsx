@@ -5,20 +5,12 @@ import {Notice} from '../../../components/Notice';
 import type {PurchaseFlow} from '../../../hooks/membership/usePurchaseFlow';
 import {getErrorMessage} from '../../../services/api/errorMessages';
 
-const OUTCOME_TONES = {
-  restored: 'accent',
-  noActivePurchase: 'neutral',
-  cancelled: 'neutral',
-  pending: 'secondary',
-  failed: 'danger',
-} as const;
-
 interface PurchaseNoticeProps {
   flow: PurchaseFlow;
   hasUnfinishedPurchase: boolean;
 }
 
-/** Reports every result of the last action except a completed purchase, which has its own sheet. */
+/** Reports a purchase or a restore that is not settled yet. */
 export function PurchaseNotice({
   flow,
   hasUnfinishedPurchase,
@@ -41,13 +33,10 @@ export function PurchaseNotice({
   if (flow.isError) {
     return <Notice tone="danger" message={getErrorMessage(flow.error)} />;
   }
-  if (flow.data === undefined || flow.data === 'purchased') {
-    return null;
+  if (flow.data === 'pending') {
+    return (
+      <Notice tone="secondary" message={t('membership.outcome.pending')} />
+    );
   }
-  return (
-    <Notice
-      tone={OUTCOME_TONES[flow.data]}
-      message={t(`membership.outcome.${flow.data}`)}
-    />
-  );
+  return null;
 }

@@ -57,6 +57,10 @@ export function StoreMembership({
     };
   }
 
+  function openStoreSettings(): void {
+    billing.openSubscriptionSettings().catch(showErrorToast);
+  }
+
   function renderActionButton(
     label: string,
     action: PurchaseAction,
@@ -73,6 +77,15 @@ export function StoreMembership({
         type: 'resubmit',
         purchaseTokens: unfinishedTokens,
       });
+    }
+    if (me.membership.state === 'grace') {
+      return (
+        <Button
+          variant="inverse"
+          label={t('membership.grace.action')}
+          onPress={openStoreSettings}
+        />
+      );
     }
     if (isMember || selectedPlan === undefined) {
       return null;
@@ -119,9 +132,7 @@ export function StoreMembership({
       {me.membership.state !== 'none' && (
         <MemberActions
           isMember={isMember}
-          onOpenStoreSettings={() =>
-            billing.openSubscriptionSettings().catch(showErrorToast)
-          }
+          onOpenStoreSettings={openStoreSettings}
         />
       )}
       <WelcomeSheet
