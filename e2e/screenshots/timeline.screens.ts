@@ -34,11 +34,13 @@ test('timeline', async ({demoUser, createUser, openApp, server}) => {
 
   await navigateTo(page, 'PostDetail', {postId: posts[4].id});
   await captureScreen(page, 'post-comments');
+  await captureScreen(page, 'post-comments-end', {isScrolledToEnd: true});
   await pressButton(page, '投稿を削除');
   await captureScreen(page, 'post-delete');
   await pressButton(page, 'キャンセル');
   await navigateTo(page, 'PostDetail', {postId: longPost.id});
   await captureScreen(page, 'post-longest');
+  await captureScreen(page, 'post-no-comments', {isScrolledToEnd: true});
   await navigateTo(page, 'PostDetail', {postId: author.user_id});
   await captureScreen(page, 'post-unavailable');
 
