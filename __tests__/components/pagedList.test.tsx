@@ -64,7 +64,9 @@ it('keeps the error state while a failed first load is refetched', async () => {
   renderScreen(() => <List />);
   await screen.findByRole('button', {busy: false});
 
-  act(() => void queryClient.invalidateQueries({queryKey: QUERY_KEY}));
+  act(() => {
+    queryClient.invalidateQueries({queryKey: QUERY_KEY});
+  });
 
   expect(await screen.findByRole('button', {busy: true})).toBeTruthy();
   expect(screen.queryByTestId('skeleton')).toBeNull();
