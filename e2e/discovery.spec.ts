@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect, getVisibleText, navigateTo, pressButton, test} from './support';
+import {connectLive} from './support/chat';
 
 test('the quick filters combine', async ({createUser, openApp}) => {
   const page = await openApp(await createUser({club_id: 4}));
@@ -80,6 +81,45 @@ test('a profile photo is square on a small phone', async ({
   await expect
     .poll(() => photo.boundingBox())
     .toMatchObject({width: 320, height: 320});
+});
+
+test('a long Home list applies a block that arrived while it was covered', async ({
+  createUser,
+  openApp,
+}) => {
+  await Promise.all(Array.from({length: 80}, () => createUser()));
+  const viewer = await createUser();
+  const blocker = await createUser({nickname: 'ぶろっく'});
+  const page = await connectLive(await openApp(viewer));
+  const blockerCard = page.getByRole('button', {name: /^ぶろっく/});
+  const cursors = new Set<string>();
+  page.on('response', response => {
+    const url = new URL(response.url());
+    if (url.pathname === '/users' && url.searchParams.has('cursor')) {
+      cursors.add(url.searchParams.get('cursor'));
+    }
+  });
+  await blockerCard.hover();
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 3000);
+        return cursors.size;
+      },
+      {intervals: [200]},
+    )
+    .toBeGreaterThanOrEqual(3);
+  await page.mouse.wheel(0, -50_000);
+  await blockerCard.click();
+  await blocker.api.post('/blocks', {user_id: viewer.user_id});
+  await expect(
+    getVisibleText(page, 'プロフィールが見つかりません'),
+  ).toBeVisible();
+
+  await pressButton(page, '戻る');
+
+  await expect(page.getByTestId('user-card').first()).toBeVisible();
+  await expect(blockerCard).toBeHidden();
 });
 
 test('axe finds no serious violation from Home to the low-balance sheet', async ({

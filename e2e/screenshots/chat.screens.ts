@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   captureScreen,
   expect,
@@ -134,4 +135,15 @@ test('longest text in the game sheet', async ({createUser, openApp}) => {
   const page = await openApp(mio, {path});
   await page.getByTestId('compact-ticket').click();
   await captureScreen(page, 'chat-room-game-longest');
+});
+
+test('a room opened from a link, while loading', async ({
+  createUser,
+  openApp,
+}) => {
+  const conversationId = randomUUID();
+  const page = await openApp(await createUser());
+  await page.route(`**/conversations/${conversationId}`, () => {});
+  await navigateTo(page, 'ChatRoom', {conversationId});
+  await captureScreen(page, 'chat-room-link-loading');
 });
