@@ -56,6 +56,15 @@ it('says that purchases are unavailable in a build without a store', () => {
   expect(screen.queryByRole('button', {name: /Get|Restore/})).toBeNull();
 });
 
+it('points a member to the store settings in a build without a store', () => {
+  renderScreen(MembershipScreen, {
+    me: createMe({membership: ACTIVE_MEMBERSHIP}),
+    services: {billing: null},
+  });
+
+  expect(screen.getByText(/in the store where you bought it/)).toBeTruthy();
+});
+
 it('offers no plan on a device that restricts payments', async () => {
   const billing = createBilling({
     getCurrentStatus: async () => ({
@@ -136,7 +145,7 @@ it('says that a purchase waits for approval', async () => {
 
   await pressButton(BUY_LABEL);
 
-  expect(await screen.findByText(/waiting for approval/)).toBeTruthy();
+  expect(await screen.findByText(/Waiting for approval/)).toBeTruthy();
 });
 
 it('shows a member the renewal date in JST and a link to the store', async () => {

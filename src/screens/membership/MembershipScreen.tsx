@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../components/EmptyState';
+import {Notice} from '../../components/Notice';
 import {useMe} from '../../hooks/session/useMe';
 import {useServices} from '../../services/appServices';
 import {LegalLinks} from '../common/LegalLinks';
@@ -22,16 +23,19 @@ export function MembershipScreen(): ReactElement | null {
 
   return (
     <MembershipFrame membership={me.membership} footer={<LegalLinks />}>
-      <EmptyState
-        isCompact
-        illustration="storeUnavailable"
-        title={t('membership.unavailable.title')}
-        message={t(
-          me.membership.has_paid_entitlement
-            ? 'membership.unavailable.memberMessage'
-            : 'membership.unavailable.message',
-        )}
-      />
+      {me.membership.has_paid_entitlement ? (
+        <Notice
+          icon="card"
+          message={t('membership.unavailable.memberMessage')}
+        />
+      ) : (
+        <EmptyState
+          isCompact
+          illustration="storeUnavailable"
+          title={t('membership.unavailable.title')}
+          message={t('membership.unavailable.message')}
+        />
+      )}
     </MembershipFrame>
   );
 }
