@@ -61,3 +61,18 @@ test('the offline retry button of recruitments is above the tab bar', async ({
     page.getByRole('tab', {name: '観戦'}),
   );
 });
+
+test('the retry button of the wallet history is in view', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser());
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await page.route('**/me/ledger*', route => route.abort());
+
+  await navigateTo(page, 'Wallet');
+
+  await expect(page.getByRole('button', {name: 'もう一度試す'})).toBeInViewport(
+    {ratio: 1},
+  );
+});

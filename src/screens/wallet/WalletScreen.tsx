@@ -35,7 +35,6 @@ export function WalletScreen(): ReactElement {
         }
         empty={
           <EmptyState
-            isCompact
             illustration="wallet"
             title={t('wallet.emptyTitle')}
             message={t('wallet.emptyMessage')}
