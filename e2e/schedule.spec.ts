@@ -258,3 +258,17 @@ test('a plan opens from the cache after a restart without a connection', async (
 
   await expect(getVisibleText(page, '三塁側 上段')).toBeVisible();
 });
+
+test('an empty attendee list leads to the recruitments', async ({
+  createUser,
+  openApp,
+}) => {
+  const page = await openApp(await createUser());
+  await navigateTo(page, 'Attendees', {fixtureId: OPENING_GAME.fixture_id});
+
+  await pressButton(page, '募集をさがす');
+
+  await expect(
+    page.getByRole('tab', {name: /同行者募集/, selected: true}),
+  ).toBeVisible();
+});

@@ -40,7 +40,7 @@ test('list, details and form', async ({demoUser, openApp}) => {
     await navigateTo(page, 'RecruitmentDetail', {recruitmentId: id});
     await captureScreen(page, `recruitment-${name}`);
   }
-  await captureScreen(page, 'recruitment-applicants', {isScrolledToEnd: true});
+  await captureScreen(page, 'recruitment-own-end', {isScrolledToEnd: true});
   await pressButton(page, /さんを承認$/);
   await captureScreen(page, 'recruitment-accept');
 });

@@ -12,6 +12,7 @@ import {useAttendees} from '../../hooks/games/useAttendees';
 import {invalidateRoots} from '../../hooks/queryKeys';
 import type {ScreenProps} from '../../utils/navigation';
 import {AttendeesTicket} from './components/AttendeesTicket';
+import {useOpenGamesSection} from './useOpenGamesSection';
 
 export function AttendeesScreen({
   route,
@@ -19,6 +20,7 @@ export function AttendeesScreen({
 }: ScreenProps<'Attendees'>): ReactElement {
   const {t} = useTranslation();
   const query = useAttendees(route.params);
+  const showRecruitments = useOpenGamesSection('recruitments');
 
   return (
     <Screen header={<StackHeader title={t('games.attendees.title')} />}>
@@ -50,7 +52,10 @@ export function AttendeesScreen({
             illustration="noAttendees"
             title={t('games.attendees.emptyTitle')}
             message={t('games.attendees.emptyMessage')}
-            action={{label: t('common.back'), onPress: navigation.goBack}}
+            action={{
+              label: t('recruitments.browse'),
+              onPress: showRecruitments,
+            }}
           />
         }
       />

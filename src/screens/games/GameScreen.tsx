@@ -17,25 +17,16 @@ import {EndedGameState} from './components/EndedGameState';
 import {GameHero} from './components/GameHero';
 import {GamePlanButton} from './components/GamePlanButton';
 import {GameSkeleton} from './components/GameSkeleton';
+import {useOpenGamesSection} from './useOpenGamesSection';
 
-export function GameScreen({
-  route,
-  navigation,
-}: ScreenProps<'Game'>): ReactElement {
+export function GameScreen({route}: ScreenProps<'Game'>): ReactElement {
   const {t} = useTranslation();
   const {fixtureId} = route.params;
   const query = useFixture(fixtureId);
   const fixture = query.data;
   const plan = usePlans().data?.find(({game}) => game.date === fixture?.date);
   const header = <StackHeader title={t('games.game.title')} />;
-
-  function showSchedule(): void {
-    navigation.navigate(
-      'Tabs',
-      {screen: 'Games', params: {section: 'schedule'}},
-      {pop: true},
-    );
-  }
+  const showSchedule = useOpenGamesSection('schedule');
 
   if (hasErrorCode(query.error, 'not_found')) {
     return (

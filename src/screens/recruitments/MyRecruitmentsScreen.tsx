@@ -12,6 +12,7 @@ import {
   type RecruitmentRole,
 } from '../../hooks/recruitments/useRecruitments';
 import type {ScreenProps} from '../../utils/navigation';
+import {useOpenGamesSection} from '../games/useOpenGamesSection';
 import {RecruitmentCard} from './components/RecruitmentCard';
 
 const ROLES: RecruitmentRole[] = ['owner', 'applicant'];
@@ -22,13 +23,14 @@ export function MyRecruitmentsScreen({
   const {t} = useTranslation();
   const [role, setRole] = useState<RecruitmentRole>('owner');
   const query = useOwnRecruitments(role);
+  const showRecruitments = useOpenGamesSection('recruitments');
   const emptyAction =
     role === 'owner'
       ? {
           label: t('recruitments.create'),
           onPress: (): void => navigation.navigate('RecruitmentForm'),
         }
-      : {label: t('recruitments.browse'), onPress: navigation.goBack};
+      : {label: t('recruitments.browse'), onPress: showRecruitments};
 
   return (
     <Screen header={<StackHeader title={t('recruitments.mine.title')} />}>

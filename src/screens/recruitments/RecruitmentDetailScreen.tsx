@@ -10,26 +10,19 @@ import {useRecruitment} from '../../hooks/recruitments/useRecruitments';
 import {hasErrorCode} from '../../services/api/ApiError';
 import type {ScreenProps} from '../../utils/navigation';
 import {RecruitmentDetail} from './components/RecruitmentDetail';
+import {useOpenGamesSection} from '../games/useOpenGamesSection';
 
 const REFUSAL_CODES = ['not_found', 'women_only'] as const;
 
 export function RecruitmentDetailScreen({
   route,
-  navigation,
 }: ScreenProps<'RecruitmentDetail'>): ReactElement {
   const {t} = useTranslation();
   const query = useRecruitment(route.params.recruitmentId);
   const refusalCode = REFUSAL_CODES.find(code =>
     hasErrorCode(query.error, code),
   );
-
-  function showRecruitments(): void {
-    navigation.navigate(
-      'Tabs',
-      {screen: 'Games', params: {section: 'recruitments'}},
-      {pop: true},
-    );
-  }
+  const showRecruitments = useOpenGamesSection('recruitments');
 
   if (query.data && refusalCode === undefined) {
     return (
@@ -55,7 +48,7 @@ export function RecruitmentDetailScreen({
           skeleton={
             <>
               <TicketsSkeleton ticketCount={1} />
-              <RowsSkeleton />
+              <RowsSkeleton rowCount={3} />
             </>
           }
         />
