@@ -113,3 +113,34 @@ async fn commit_messages(
 ) -> ApiResult<Vec<ApiResult<MessageAck>>> {
     store_messages(&mut *state.pool.acquire().await?, messages, state.now()).await
 }
+
+#[cfg(test)]
+mod tests {
+    use futures_util::FutureExt;
+    use uuid::Uuid;
+
+    use super::*;
+
+    /// Returns `None` when the message was queued, because no writer runs.
+    fn try_write_message(runtime: &ChatRuntime) -> Option<ApiResult<MessageAck>> {
+        let message = NewMessage {
+            conversation_id: Uuid::nil(),
+            sender_id: Uuid::nil(),
+            client_id: Uuid::nil(),
+            body: "a".to_owned(),
+        };
+        runtime.write_message(message).now_or_never()
+    }
+
+    #[test]
+    fn full_queue_refuses_a_message_at_once() {
+        let runtime = ChatRuntime::default();
+        for _ in 0..MAX_QUEUED_MESSAGES {
+            assert!(try_write_message(&runtime).is_none());
+        }
+
+        let error = try_write_message(&runtime).unwrap().unwrap_err();
+
+        assert_eq!(error.code, ErrorCode::ServiceUnavailable);
+    }
+}
