@@ -6,7 +6,9 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::{error::ApiResult, http::Keyset, profiles::UserSummary, state::AppState};
+use crate::{
+    error::ApiResult, fixtures::Game, http::Keyset, profiles::UserSummary, state::AppState,
+};
 
 /// The badge shows "99+" from this count on.
 const MAX_PENDING_LIKE_COUNT: i64 = 100;
@@ -26,6 +28,9 @@ pub(super) struct LikedUser {
     pub user: UserSummary,
     pub liked_at: DateTime<Utc>,
     is_friend: bool,
+    /// The next game that both attend.
+    #[schema(required)]
+    shared_game: Option<Game>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -74,9 +79,9 @@ pub(super) async fn load_received_likes(
 ) -> ApiResult<Vec<LikedUser>> {
     let likes = sqlx::query_as!(
         LikedUser,
-        r#"SELECT build_user_summary(profile, $2) AS "user!: UserSummary", created_at AS liked_at,
-                  are_friends(from_user, to_user) AS "is_friend!"
-           FROM likes JOIN visible_profiles($1) profile ON user_id = from_user
+        r#"SELECT summary AS "user!: UserSummary", created_at AS liked_at,
+                  are_friends(from_user, to_user) AS "is_friend!", shared_game AS "shared_game: Game"
+           FROM likes JOIN visible_profiles($1) profile ON user_id = from_user, describe_profile($1, profile, $2)
            WHERE to_user = $1 AND (created_at, from_user) < ($3, $4)
            ORDER BY created_at DESC, from_user DESC
            LIMIT get_page_query_limit()"#,
@@ -95,9 +100,9 @@ pub(super) async fn load_sent_likes(
 ) -> ApiResult<Vec<LikedUser>> {
     let likes = sqlx::query_as!(
         LikedUser,
-        r#"SELECT build_user_summary(profile, $2) AS "user!: UserSummary", created_at AS liked_at,
-                  are_friends(from_user, to_user) AS "is_friend!"
-           FROM likes JOIN visible_profiles($1) profile ON user_id = to_user
+        r#"SELECT summary AS "user!: UserSummary", created_at AS liked_at,
+                  are_friends(from_user, to_user) AS "is_friend!", shared_game AS "shared_game: Game"
+           FROM likes JOIN visible_profiles($1) profile ON user_id = to_user, describe_profile($1, profile, $2)
            WHERE from_user = $1 AND (created_at, to_user) < ($3, $4)
            ORDER BY created_at DESC, to_user DESC
            LIMIT get_page_query_limit()"#,

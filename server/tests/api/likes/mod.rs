@@ -10,6 +10,7 @@ use self::support::{make_friends, send_like};
 use crate::{
     blocks::support::insert_block,
     chat::support::{open_conversation, post_message},
+    fixtures::support::{GAME_DATE, create_plan},
     support::{TestServer, TestUser, socket::TestSocket},
 };
 
@@ -231,4 +232,23 @@ async fn friend_is_new_until_the_first_message(pool: PgPool) {
     post_message(&first, &conversation_id, "はじめまして").await;
 
     assert!(second.list_items("/friends/new").await.is_empty());
+}
+
+#[sqlx::test(migrations = false)]
+async fn like_lists_name_the_shared_game(pool: PgPool) {
+    let server = TestServer::start(&pool).await;
+    let sender = server.create_user_with(json!({"like_balance": 1})).await;
+    let recipient = server.create_user().await;
+    for user in [&sender, &recipient] {
+        create_plan(user, json!({"fixture_id": null, "venue": "甲子園"})).await;
+    }
+
+    send_like(&sender, &recipient).await.expect_success();
+
+    for (user, path) in [(&sender, "/likes/sent"), (&recipient, "/likes/received")] {
+        assert_eq!(
+            user.list_items(path).await[0]["shared_game"]["date"],
+            GAME_DATE
+        );
+    }
 }
