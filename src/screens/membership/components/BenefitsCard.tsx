@@ -22,7 +22,7 @@ export function BenefitsCard({isMember}: {isMember: boolean}): ReactElement {
   return (
     <Card
       glow={isMember ? undefined : 'premium'}
-      className={isCompact ? 'gap-1.5 px-4 py-3.5' : 'gap-3 p-5'}>
+      className={isCompact ? 'gap-1 px-4 py-3' : 'gap-3 p-5'}>
       {!isMember && !isCompact && <MemberLabel />}
       <Text
         role="heading"

@@ -56,7 +56,7 @@ export function PlanGrid({
             disabled={isDisabled}
             onPress={() => onSelect(plan)}
             className={`${CELL_CLASS_NAME} border border-border bg-surface px-3.5 active:opacity-70 ${
-              isShort ? 'pb-2.5 pt-3.5' : 'gap-0.5 py-3.5'
+              isShort ? 'pb-2 pt-3.5' : 'gap-0.5 py-3.5'
             }`}>
             {isSelected && (
               <View className="absolute -inset-px rounded-card border-2 border-inverse" />

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {EmptyState} from '../../../components/EmptyState';
 import {LoadFallback, type LoadState} from '../../../components/LoadFallback';
@@ -49,7 +50,7 @@ export function PlanOffer({
   }
 
   return (
-    <>
+    <View className="gap-2">
       <PlanGrid
         plans={catalog.data.plans}
         selectedPlan={selectedPlan.plan}
@@ -62,6 +63,6 @@ export function PlanOffer({
           price: formatPrice(selectedPlan.price, selectedPlan.currencyCode),
         })}
       </Text>
-    </>
+    </View>
   );
 }
