@@ -1,5 +1,7 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import bundledFixtures from '../../server/data/fixtures.json';
+import {savePlan} from '../../src/hooks/games/usePlans';
+import {QUERY_ROOTS} from '../../src/hooks/queryKeys';
 import {i18n} from '../../src/i18n';
 import {PlanFormScreen} from '../../src/screens/games/PlanFormScreen';
 import {queryClient} from '../../src/store/queryClient';
@@ -118,4 +120,17 @@ it('shows a preselected game alone until the user asks for the others', async ()
   fireEvent.press(screen.getByRole('button', {name: 'ほかの試合を選ぶ'}));
 
   expect(screen.getAllByRole('radio', {name: / vs /})).toHaveLength(6);
+});
+
+it('invalidates the likes, whose cards show a shared game, when a plan is saved', async () => {
+  const game = {date: OPENING_DATE, fixture_id: '20270326-T-C'};
+  mockApi({'POST /attendance-plans': () => ({id: 'plan-1', game})});
+  await renderForm();
+  queryClient.setQueryData(QUERY_ROOTS.likes, []);
+
+  await act(() => savePlan(undefined, {...game, visibility: 'everyone'}));
+
+  expect(queryClient.getQueryState(QUERY_ROOTS.likes)?.isInvalidated).toBe(
+    true,
+  );
 });

@@ -62,7 +62,7 @@ function replaceCachedPlan(planId: string, replacements: Plan[]): void {
       .concat(replacements)
       .sort((first, second) => first.game.date.localeCompare(second.game.date)),
   );
-  void invalidateRoots('plans', 'users');
+  void invalidateRoots('plans', 'users', 'likes');
 }
 
 /** Updates the plan `planId`, or creates one when it is undefined. */
