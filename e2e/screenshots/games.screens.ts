@@ -12,6 +12,7 @@ test('schedule, game and plan form', async ({demoUser, openApp}) => {
   const page = await openApp(demoUser);
 
   await navigateTo(page, 'Games');
+  await page.getByRole('button', {name: 'すべて見る'}).waitFor();
   await captureScreen(page, 'schedule');
   await scrollDown(page);
   await captureScreen(page, 'schedule-plan');
