@@ -3,7 +3,7 @@ import {waitFor} from '@testing-library/react-native';
 import {configureApi} from '../src/services/api/config';
 import type {TokenStorage} from '../src/services/appServices';
 import {
-  revokeSession,
+  queueRevocation,
   startRevocationRetries,
 } from '../src/services/sessionRevocation';
 import {API_URL, createErrorResponse, createServices, mockApi} from './support';
@@ -25,25 +25,48 @@ function waitForEmptyStorage() {
 }
 
 beforeEach(() => {
+  onError.mockClear();
   storage = createServices().revocationStorage;
   configureApi({baseUrl: API_URL, getToken: () => 'current-token', onError});
 });
 
 afterEach(() => stopRetries?.());
 
-it('stores nothing when the server confirms the revocation', async () => {
+it('removes the token when the server confirms the revocation', async () => {
   mockLogout(() => ({}));
 
-  await revokeSession('token-1', storage);
+  await queueRevocation('token-1', storage);
 
-  expect(await storage.readToken()).toBeNull();
+  await waitForEmptyStorage();
+});
+
+it('stores the token and resolves before the server responds', async () => {
+  let respond!: (body: object) => void;
+  const response = new Promise(resolve => (respond = resolve));
+  mockLogout(() => response);
+
+  await queueRevocation('token-1', storage);
+
+  expect(await storage.readToken()).toBe('token-1');
+  respond({});
+  await waitForEmptyStorage();
+});
+
+it('requests the revocation when the keystore rejects the token', async () => {
+  const requests = mockLogout(() => ({}));
+  jest.spyOn(storage, 'writeToken').mockRejectedValue(new Error('locked'));
+
+  await expect(queueRevocation('token-1', storage)).rejects.toThrow('locked');
+
+  await waitFor(() => expect(requests).toHaveLength(1));
 });
 
 it('revokes each pending session with its own token after a reconnect', async () => {
   onlineManager.setOnline(false);
   mockLogout(failConnection);
-  await revokeSession('token-1', storage);
-  await revokeSession('token-2', storage);
+  await queueRevocation('token-1', storage);
+  await queueRevocation('token-2', storage);
+  await waitFor(() => expect(onError).toHaveBeenCalledTimes(2));
   stopRetries = startRevocationRetries(storage);
   const requests = mockLogout(() => ({}));
 
@@ -59,7 +82,8 @@ it('revokes each pending session with its own token after a reconnect', async ()
 it('keeps the token after a server error', async () => {
   mockLogout(() => createErrorResponse(500, {code: 'internal_error'}));
 
-  await revokeSession('token-1', storage);
+  await queueRevocation('token-1', storage);
+  await waitFor(() => expect(onError).toHaveBeenCalled());
 
   expect(await storage.readToken()).toBe('token-1');
 });

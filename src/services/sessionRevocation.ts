@@ -31,27 +31,39 @@ async function requestRevocation(token: string): Promise<boolean> {
   }
 }
 
-async function revokePendingTokens(storage: TokenStorage): Promise<void> {
-  for (const token of await readPendingTokens(storage)) {
-    if (await requestRevocation(token)) {
-      // Read again, because a sign-out may have added a token during the request.
-      const tokens = await readPendingTokens(storage);
-      await writePendingTokens(
-        storage,
-        tokens.filter(pendingToken => pendingToken !== token),
-      );
-    }
-  }
-}
-
-/** Ends the server session of `token`, with its push registration. On failure, `token` stays pending in `storage`. */
-export async function revokeSession(
+async function revokePendingToken(
   token: string,
   storage: TokenStorage,
 ): Promise<void> {
-  if (!(await requestRevocation(token))) {
+  if (await requestRevocation(token)) {
+    const tokens = await readPendingTokens(storage);
+    await writePendingTokens(
+      storage,
+      tokens.filter(pendingToken => pendingToken !== token),
+    );
+  }
+}
+
+async function revokePendingTokens(storage: TokenStorage): Promise<void> {
+  for (const token of await readPendingTokens(storage)) {
+    await revokePendingToken(token, storage);
+  }
+}
+
+/**
+ * Starts to end the server session of `token`, with its push registration, and
+ * resolves before the response. `token` is pending in `storage` until the server confirms.
+ */
+export async function queueRevocation(
+  token: string,
+  storage: TokenStorage,
+): Promise<void> {
+  try {
     const tokens = await readPendingTokens(storage);
     await writePendingTokens(storage, [...tokens, token]);
+  } finally {
+    // Sent after a keystore error too, when it is the only attempt.
+    revokePendingToken(token, storage).catch(() => {});
   }
 }
 

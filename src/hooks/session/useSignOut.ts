@@ -1,6 +1,6 @@
 import {useMutation, type UseMutationResult} from '@tanstack/react-query';
 import {useServices} from '../../services/appServices';
-import {revokeSession} from '../../services/sessionRevocation';
+import {queueRevocation} from '../../services/sessionRevocation';
 import {endSession, getSessionToken} from '../../store/session';
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
@@ -8,9 +8,9 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: async () => {
       const token = getSessionToken();
-      // Signing out of the device must also work while the server is unreachable.
+      // Signing out of the device must succeed even if either step fails.
       await Promise.allSettled([
-        token !== null && revokeSession(token, revocationStorage),
+        token !== null && queueRevocation(token, revocationStorage),
         push.unregister(),
       ]);
       await endSession(tokenStorage);
