@@ -22,6 +22,14 @@ interface PhotoProps extends Pick<ViewProps, 'className' | 'style'> {
   fallback?: ReactNode;
 }
 
+/**
+ * The default, `disk`, decodes a photo again each time a list cell is recycled.
+ * A local file is kept out of the disk cache, where a picked original would outlive its deletion.
+ */
+function getCachePolicy(url: string): 'memory' | 'memory-disk' {
+  return url.startsWith('file:') ? 'memory' : 'memory-disk';
+}
+
 export function Photo({
   url,
   label,
@@ -52,8 +60,7 @@ export function Photo({
         <Image
           source={{uri: url.startsWith('/') ? baseUrl + url : url}}
           recyclingKey={url}
-          // The default, `disk`, decodes a photo again each time a list cell is recycled.
-          cachePolicy="memory-disk"
+          cachePolicy={getCachePolicy(url)}
           contentFit={contentFit}
           accessibilityLabel=""
           transition={isMotionReduced ? 0 : 150}
