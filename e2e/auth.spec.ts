@@ -201,6 +201,7 @@ test('sign-out revokes the token and removes the user from storage', async ({
 
   await expect(getVisibleText(page, 'メールアドレスではじめる')).toBeVisible();
   await expect.poll(readStorage).not.toContain(user.user_id);
+  await expect.poll(readStorage).not.toContain(user.token);
   expect((await user.api.sendRequest('GET', '/me')).status).toBe(401);
 });
 
@@ -230,6 +231,15 @@ test('the terms open from Welcome', async ({openApp, api}) => {
 
   const {sections} = await api.get('/legal/terms/content?language=ja');
   await expect(getVisibleText(page, sections[0].paragraphs[0])).toBeVisible();
+});
+
+test('the terms link to the contact page', async ({openApp}) => {
+  const page = await openApp(null);
+  await page.getByRole('link', {name: '利用規約'}).click();
+
+  await pressButton(page, '運営に問い合わせる');
+
+  await expect(getVisibleText(page, 'メールで問い合わせる')).toBeVisible();
 });
 
 test("the server's mail follows the app's language", async ({

@@ -157,7 +157,8 @@ test('unblocking removes the user from the list and shows the profile again', as
   const page = await openApp(blocker);
   await navigateTo(page, 'BlockedUsers');
 
-  await pressButton(page, 'ぶんたさんのブロックを解除');
+  await pressButton(page, /ぶんた/);
+  await pressButton(page, 'ブロックを解除');
   await pressButton(page, '解除する');
 
   await expect(
@@ -165,6 +166,24 @@ test('unblocking removes the user from the list and shows the profile again', as
   ).toBeVisible();
   await navigateTo(page, 'Home');
   await expect(getVisibleText(page, 'ぶんた')).toBeVisible();
+});
+
+test('a blocked user can be reported from the list', async ({
+  createUser,
+  openApp,
+}) => {
+  const blocker = await createUser();
+  const blocked = await createUser({nickname: 'ぶんた'});
+  await blocker.api.post('/blocks', {user_id: blocked.user_id});
+  const page = await openApp(blocker);
+  await navigateTo(page, 'BlockedUsers');
+
+  await pressButton(page, /ぶんた/);
+  await pressButton(page, 'このユーザーを通報');
+  await page.getByRole('radio', {name: '嫌がらせ'}).click();
+  await pressButton(page, '通報する');
+
+  await expect(getVisibleText(page, /^通報しました/)).toBeVisible();
 });
 
 test('a connected user sees the suspension at once and returns after the undo', async ({

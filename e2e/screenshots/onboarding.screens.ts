@@ -64,6 +64,9 @@ test('sign-in and legal text', async ({openApp}) => {
   await captureScreen(page, 'contact');
   await navigateTo(page, 'Legal', {document: 'terms'});
   await captureScreen(page, 'terms');
+  await navigateTo(page, 'Legal', {document: 'privacy'});
+  await captureScreen(page, 'privacy');
+  await captureScreen(page, 'privacy-end', {isScrolledToEnd: true});
 });
 
 test('expired session', async ({openApp, createUser}) => {
@@ -81,6 +84,20 @@ test('session that cannot be loaded', async ({openApp, server, createUser}) => {
   await signInWithPassword(page, user.email, user.password);
   await page.getByRole('button', {name: 'もう一度試す'}).waitFor();
   await captureScreen(page, 'session-error');
+});
+
+test('rendering error', async ({openApp, server}) => {
+  const page = await openApp(null);
+  // React throws on an object as a child.
+  await page.route(`${server.url}/legal/**`, route =>
+    route.fulfill({
+      json: {title: 'Terms', sections: [{heading: {}, paragraphs: []}]},
+      headers: {'Access-Control-Allow-Origin': '*'},
+    }),
+  );
+  await page.getByRole('link', {name: '利用規約'}).click();
+  await page.getByRole('button', {name: /開き直す/}).waitFor();
+  await captureScreen(page, 'error-boundary');
 });
 
 test('account of a new user', async ({openApp, createUser}) => {

@@ -61,6 +61,9 @@ test('safety screens', async ({
   await captureScreen(page, 'report-details', {isScrolledToEnd: true});
   await navigateTo(page, 'BlockedUsers');
   await captureScreen(page, 'blocked-users');
+  await pressButton(page, /あああ/);
+  await captureScreen(page, 'blocked-users-menu');
+  await pressButton(page, '閉じる');
   await navigateTo(page, 'EndedChats');
   await captureScreen(page, 'ended-chats');
 

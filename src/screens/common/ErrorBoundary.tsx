@@ -1,11 +1,30 @@
-import {Component, type ReactNode} from 'react';
+import {Component, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {ScrollScreen} from '../../components/ScrollScreen';
-import {i18n} from '../../i18n';
 import {clearQueryCache} from '../../store/queryPersistence';
 
 interface ErrorBoundaryState {
   hasError: boolean;
+}
+
+function CrashScreen({onRestart}: {onRestart: () => void}): ReactElement {
+  const {t} = useTranslation();
+
+  return (
+    <ScrollScreen hasOfflineBanner={false}>
+      <EmptyState
+        illustration="error"
+        title={t('errors.crash.title')}
+        message={t('errors.crash.message')}
+        action={{
+          label: t('errors.crash.restart'),
+          icon: 'refresh',
+          onPress: onRestart,
+        }}
+      />
+    </ScrollScreen>
+  );
 }
 
 /** Catches a rendering error and offers to mount the app again. */
@@ -26,22 +45,10 @@ export class ErrorBoundary extends Component<
   };
 
   render(): ReactNode {
-    if (!this.state.hasError) {
-      return this.props.children;
-    }
-    return (
-      <ScrollScreen hasOfflineBanner={false}>
-        <EmptyState
-          illustration="error"
-          title={i18n.t('errors.crash.title')}
-          message={i18n.t('errors.crash.message')}
-          action={{
-            label: i18n.t('errors.crash.restart'),
-            icon: 'refresh',
-            onPress: this.recoverFromError,
-          }}
-        />
-      </ScrollScreen>
+    return this.state.hasError ? (
+      <CrashScreen onRestart={this.recoverFromError} />
+    ) : (
+      this.props.children
     );
   }
 }

@@ -1,16 +1,14 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  Illustration,
-  type IllustrationName,
-} from '../../components/artwork/Illustration';
-import {Card} from '../../components/Card';
+import type {IllustrationName} from '../../components/artwork/Illustration';
+import {Button} from '../../components/Button';
+import {ListSection} from '../../components/ListSection';
 import {LoadFallback} from '../../components/LoadFallback';
+import {ScreenIntro} from '../../components/ScreenIntro';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {Skeleton, SkeletonGroup} from '../../components/Skeleton';
 import {StackHeader} from '../../components/StackHeader';
-import {Text} from '../../components/Text';
 import {
   useLegalDocument,
   type LegalDocumentName,
@@ -18,8 +16,11 @@ import {
 import type {Schemas} from '../../services/api/types';
 import type {ScreenProps} from '../../utils/navigation';
 import {ContactButton} from './components/ContactButton';
+import {LegalSection} from './components/LegalSection';
 
-const ILLUSTRATIONS: Partial<Record<LegalDocumentName, IllustrationName>> = {
+const ILLUSTRATIONS: Record<LegalDocumentName, IllustrationName> = {
+  terms: 'noChats',
+  privacy: 'key',
   safety: 'noBlockedUsers',
   contact: 'mail',
 };
@@ -35,26 +36,28 @@ function findEmail({sections}: Schemas['LegalDocument']): string | undefined {
 function LegalSkeleton(): ReactElement {
   return (
     <SkeletonGroup>
-      <View className="gap-4">
+      <ListSection>
         {[0, 1, 2].map(index => (
-          <Card key={index} className="gap-3 p-5">
+          <View key={index} className="gap-3 py-4">
             <Skeleton className="h-5 w-1/2 rounded-full" />
             <Skeleton className="h-24 rounded-field" />
-          </Card>
+          </View>
         ))}
-      </View>
+      </ListSection>
     </SkeletonGroup>
   );
 }
 
-export function LegalScreen({route}: ScreenProps<'Legal'>): ReactElement {
+export function LegalScreen({
+  route,
+  navigation,
+}: ScreenProps<'Legal'>): ReactElement {
   const {t} = useTranslation();
   const {document} = route.params;
   const query = useLegalDocument(document);
   const title = query.data?.title ?? t(`auth.legal.${document}`);
-  const illustration = ILLUSTRATIONS[document];
-  const contactEmail =
-    document === 'contact' && query.data && findEmail(query.data);
+  const isContactPage = document === 'contact';
+  const contactEmail = isContactPage && query.data && findEmail(query.data);
 
   return (
     <ScrollScreen
@@ -65,23 +68,28 @@ export function LegalScreen({route}: ScreenProps<'Legal'>): ReactElement {
       ) : (
         // Focusable, so that a keyboard can scroll text that has no control.
         <View tabIndex={0} className="gap-4">
-          {illustration && (
-            <View className="items-center">
-              <Illustration name={illustration} size={128} />
-            </View>
+          <ScreenIntro
+            illustration={ILLUSTRATIONS[document]}
+            title={t(`auth.legalIntro.${document}Title`)}
+            message={t(`auth.legalIntro.${document}Message`)}
+          />
+          <ListSection>
+            {query.data.sections.map((section, index) => (
+              <LegalSection
+                key={section.heading}
+                section={section}
+                sectionNumber={isContactPage ? undefined : index + 1}
+              />
+            ))}
+          </ListSection>
+          {!isContactPage && (
+            <Button
+              variant="muted"
+              icon="help"
+              label={t('auth.contact.ask')}
+              onPress={() => navigation.push('Legal', {document: 'contact'})}
+            />
           )}
-          {query.data.sections.map(section => (
-            <Card key={section.heading} className="gap-2 p-5">
-              <Text role="heading" variant="heading">
-                {section.heading}
-              </Text>
-              {section.paragraphs.map(paragraph => (
-                <Text key={paragraph} selectable color="text-muted">
-                  {paragraph}
-                </Text>
-              ))}
-            </Card>
-          ))}
         </View>
       )}
     </ScrollScreen>

@@ -1,10 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ActionSheet} from '../../components/ActionSheet';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedList} from '../../components/PagedList';
 import {RowsSkeleton} from '../../components/RowsSkeleton';
 import {Screen} from '../../components/Screen';
+import {ScreenIntro} from '../../components/ScreenIntro';
 import {showToast} from '../../components/showToast';
 import {StackHeader} from '../../components/StackHeader';
 import {
@@ -22,18 +24,26 @@ export function BlockedUsersScreen({
   const {t} = useTranslation();
   const query = useBlockedUsers();
   const unblock = useUnblockUser();
-  // Outlives `isConfirming`, so that the sheet keeps its title while it closes.
+  // Outlives `openSheet`, so that a sheet keeps its title while it closes.
   const [selectedUser, setSelectedUser] = useState<BlockedUser | null>(null);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'unblock' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
-  function openConfirmation(user: BlockedUser): void {
+  function openMenu(user: BlockedUser): void {
     unblock.reset();
     setSelectedUser(user);
-    setIsConfirming(true);
+    setOpenSheet('menu');
+  }
+
+  function openReport({user_id: userId, nickname}: BlockedUser): void {
+    navigation.navigate('Report', {
+      subject: {targetType: 'user', targetId: userId, userId, nickname},
+      isBlocked: true,
+    });
   }
 
   function handleUnblocked(): void {
-    setIsConfirming(false);
+    closeSheet();
     showToast({type: 'success', message: t('safety.blockedUsers.done')});
   }
 
@@ -45,11 +55,17 @@ export function BlockedUsersScreen({
         layout="grouped"
         getKey={user => user.user_id}
         renderItem={user => (
-          <BlockedUserRow
-            user={user}
-            onPressUnblock={() => openConfirmation(user)}
-          />
+          <BlockedUserRow user={user} onPress={() => openMenu(user)} />
         )}
+        header={
+          Boolean(query.data?.length) && (
+            <ScreenIntro
+              illustration="noBlockedUsers"
+              title={t('safety.blockedUsers.introTitle')}
+              message={t('safety.blockedUsers.explanation')}
+            />
+          )
+        }
         skeleton={<RowsSkeleton rowCount={3} />}
         empty={
           <EmptyState
@@ -66,21 +82,40 @@ export function BlockedUsersScreen({
         }
       />
       {selectedUser !== null && (
-        <ConfirmSheet
-          isOpen={isConfirming}
-          onClose={() => setIsConfirming(false)}
-          icon="userTick"
-          title={t('safety.blockedUsers.confirmTitle', {
-            nickname: selectedUser.nickname,
-          })}
-          message={t('safety.blockedUsers.confirmMessage')}
-          confirmLabel={t('safety.blockedUsers.confirm')}
-          isPending={unblock.isPending}
-          error={unblock.isError ? getErrorMessage(unblock.error) : undefined}
-          onConfirm={() =>
-            unblock.mutate(selectedUser.user_id, {onSuccess: handleUnblocked})
-          }
-        />
+        <>
+          <ActionSheet
+            isOpen={openSheet === 'menu'}
+            onClose={closeSheet}
+            title={selectedUser.nickname}
+            actions={[
+              {
+                icon: 'userTick',
+                label: t('safety.blockedUsers.menuUnblock'),
+                onPress: () => setOpenSheet('unblock'),
+              },
+              {
+                icon: 'flag',
+                label: t('safety.blockedUsers.menuReport'),
+                onPress: () => openReport(selectedUser),
+              },
+            ]}
+          />
+          <ConfirmSheet
+            isOpen={openSheet === 'unblock'}
+            onClose={closeSheet}
+            icon="userTick"
+            title={t('safety.blockedUsers.confirmTitle', {
+              nickname: selectedUser.nickname,
+            })}
+            message={t('safety.blockedUsers.confirmMessage')}
+            confirmLabel={t('safety.blockedUsers.confirm')}
+            isPending={unblock.isPending}
+            error={unblock.isError ? getErrorMessage(unblock.error) : undefined}
+            onConfirm={() =>
+              unblock.mutate(selectedUser.user_id, {onSuccess: handleUnblocked})
+            }
+          />
+        </>
       )}
     </Screen>
   );
