@@ -3,8 +3,9 @@
 DROP INDEX profiles_activity_idx, profiles_club_idx, profiles_player_idx, profiles_search_idx;
 CREATE INDEX profiles_activity_idx
     ON profiles (last_login_at, user_id, gender, fan_level, club_id) WHERE is_active;
+-- Gender has the rarest values, so it narrows the scan here instead of filtering it.
 CREATE INDEX profiles_prefecture_idx
-    ON profiles (prefecture_code, last_login_at, user_id, gender, fan_level, club_id) WHERE is_active;
+    ON profiles (prefecture_code, gender, last_login_at, user_id, fan_level, club_id) WHERE is_active;
 CREATE INDEX profiles_player_idx
     ON profiles (favourite_player_key, last_login_at, user_id, gender, fan_level, club_id)
     WHERE is_active AND favourite_player_key IS NOT NULL;
