@@ -1,5 +1,6 @@
 import {useEffect, type ReactElement} from 'react';
 import {ErrorState} from '../../components/ErrorState';
+import {hasLoadFailed} from '../../components/LoadFallback';
 import {Screen} from '../../components/Screen';
 import {StackHeader} from '../../components/StackHeader';
 import {useIsOnline} from '../../components/useIsOnline';
@@ -30,7 +31,7 @@ export function ChatRoomScreen({route}: ScreenProps<'ChatRoom'>): ReactElement {
   if (query.data !== undefined) {
     return <ChatRoom key={conversationId} conversation={query.data} />;
   }
-  if (query.isError || !isOnline) {
+  if (hasLoadFailed(query) || !isOnline) {
     return (
       <Screen header={<StackHeader />}>
         <ErrorState

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ErrorState} from '../../components/ErrorState';
+import {hasLoadFailed} from '../../components/LoadFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {useMe} from '../../hooks/session/useMe';
 import {useSignOut} from '../../hooks/session/useSignOut';
@@ -13,7 +14,7 @@ export function SessionLoadingScreen(): ReactElement {
   const meQuery = useMe();
   const signOut = useSignOut();
 
-  if (!meQuery.isError) {
+  if (!hasLoadFailed(meQuery)) {
     return <LaunchScreen />;
   }
   return (
@@ -27,7 +28,10 @@ export function SessionLoadingScreen(): ReactElement {
           onPress={signOut.mutate}
         />
       }>
-      <ErrorState onRetry={() => meQuery.refetch()} />
+      <ErrorState
+        onRetry={() => meQuery.refetch()}
+        isRetrying={meQuery.isFetching}
+      />
     </ScrollScreen>
   );
 }

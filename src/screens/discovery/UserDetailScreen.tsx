@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
+import {hasLoadFailed} from '../../components/LoadFallback';
 import {ScrollScreen} from '../../components/ScrollScreen';
 import {StackHeader} from '../../components/StackHeader';
 import {useUserDetail} from '../../hooks/discovery/useUserDetail';
@@ -36,7 +37,7 @@ export function UserDetailScreen({
   if (query.data) {
     return <UserProfile user={query.data} onRefresh={query.refetch} />;
   }
-  if (query.isError) {
+  if (hasLoadFailed(query)) {
     return (
       <ScrollScreen header={<StackHeader />} hasOfflineBanner={false}>
         <ErrorState
