@@ -32,13 +32,13 @@ export async function readPhotoSize(uri: string): Promise<PhotoSize> {
 
 /** Rounds `area` to whole pixels and moves it inside `size`. The native crop rejects an area that overflows. */
 export function clampCropArea(area: CropArea, size: PhotoSize): CropArea {
-  const clamp = (value: number, min: number, max: number): number =>
+  const clampPixels = (value: number, min: number, max: number): number =>
     Math.min(Math.max(Math.round(value), min), max);
-  const width = clamp(area.width, 1, size.width);
-  const height = clamp(area.height, 1, size.height);
+  const width = clampPixels(area.width, 1, size.width);
+  const height = clampPixels(area.height, 1, size.height);
   return {
-    originX: clamp(area.originX, 0, size.width - width),
-    originY: clamp(area.originY, 0, size.height - height),
+    originX: clampPixels(area.originX, 0, size.width - width),
+    originY: clampPixels(area.originY, 0, size.height - height),
     width,
     height,
   };

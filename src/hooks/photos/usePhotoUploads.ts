@@ -19,8 +19,8 @@ export type PhotoShape = 'square' | 'original';
 export interface CropRequest {
   uri: string;
   size: PhotoSize;
-  confirm: (area: CropArea) => void;
-  cancel: () => void;
+  confirmCrop: (area: CropArea) => void;
+  cancelCrop: () => void;
 }
 
 export type PhotoUpload = {
@@ -136,11 +136,11 @@ export function usePhotoUploads(
     setCropRequest({
       uri,
       size,
-      confirm: area => {
+      confirmCrop: area => {
         setCropRequest(null);
         void convertAndUpload(uri, area);
       },
-      cancel: () => {
+      cancelCrop: () => {
         setCropRequest(null);
         photoLibrary.deleteCopy(uri);
       },

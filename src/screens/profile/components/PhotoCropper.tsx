@@ -30,11 +30,11 @@ export function PhotoCropper({request}: {request: CropRequest}): ReactElement {
 
   // The portal would cover a screen that a link or a toast opens.
   useEffect(
-    () => navigation.addListener('blur', request.cancel),
+    () => navigation.addListener('blur', request.cancelCrop),
     [navigation, request],
   );
 
-  function zoomBy(factor: number): void {
+  function multiplyZoom(factor: number): void {
     const state = cropZoomRef.current?.getState();
     if (state) {
       const scale = Math.min(Math.max(state.scale * factor, 1), MAX_ZOOM);
@@ -53,7 +53,7 @@ export function PhotoCropper({request}: {request: CropRequest}): ReactElement {
     if (area) {
       // Rounding can make the edges differ by one pixel.
       const edge = Math.min(area.width, area.height);
-      request.confirm({...area, width: edge, height: edge});
+      request.confirmCrop({...area, width: edge, height: edge});
     }
   }
 
@@ -63,7 +63,7 @@ export function PhotoCropper({request}: {request: CropRequest}): ReactElement {
         <IconButton
           icon="subtract"
           label={t('profile.crop.zoomOut')}
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
+          onPress={() => multiplyZoom(1 / ZOOM_STEP)}
         />
         <Text
           variant="label"
@@ -76,7 +76,7 @@ export function PhotoCropper({request}: {request: CropRequest}): ReactElement {
         <IconButton
           icon="add"
           label={t('profile.crop.zoomIn')}
-          onPress={() => zoomBy(ZOOM_STEP)}
+          onPress={() => multiplyZoom(ZOOM_STEP)}
         />
       </View>
       <Button label={t('profile.crop.confirm')} onPress={confirmCrop} />
@@ -85,12 +85,12 @@ export function PhotoCropper({request}: {request: CropRequest}): ReactElement {
 
   return (
     <ModalPortal isOpen>
-      <Dialog label={title} onDismiss={request.cancel}>
+      <Dialog label={title} onDismiss={request.cancelCrop}>
         <ThemeProvider preference="dark">
           <StatusBar barStyle="light-content" />
           <Screen
             hasOfflineBanner={false}
-            header={<StackHeader title={title} onBack={request.cancel} />}
+            header={<StackHeader title={title} onBack={request.cancelCrop} />}
             footer={footer}>
             <View
               testID="crop-viewport"
